@@ -1,0 +1,100 @@
+import { addDays, getYear, type DateRange, type IsoDate, type IsoMonth, type WallTime } from '../dates/calendar';
+import { memoize } from '../lib/memoize';
+import type { ResolvedLocale } from './resolve-locale';
+
+const DATE_STYLES = {
+    dayMonth: { day: 'numeric', month: 'short' },
+    medium: { day: 'numeric', month: 'short', year: 'numeric' },
+    long: { day: 'numeric', month: 'long', year: 'numeric' },
+    weekdayMedium: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+    weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
+    full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+    monthShort: { month: 'short' },
+    monthYear: { month: 'long', year: 'numeric' },
+    monthShortYear: { month: 'short', year: 'numeric' },
+    year: { year: 'numeric' },
+    weekdayNarrow: { weekday: 'narrow' },
+    weekdayShort: { weekday: 'short' },
+    weekdayLong: { weekday: 'long' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof DATE_STYLES;
+
+export interface Formatters {
+    formatInteger(value: number): string;
+    /** Always one decimal: 7.0. */
+    formatAverage(value: number): string;
+    /** No trailing zero: 7, 6.5. */
+    formatShortAverage(value: number): string;
+    formatSigned(value: number, decimalCount: number): string;
+    formatPercent(percent: number): string;
+    formatIntegerRange(minimum: number, maximum: number): string;
+    formatDate(date: IsoDate, style: DateStyle): string;
+    formatDateRange(range: DateRange, style: DateStyle): string;
+    formatMonth(month: IsoMonth, style: DateStyle): string;
+    /** Includes the year unless it is the year of `today`. */
+    formatDayHeading(date: IsoDate, today: IsoDate): string;
+    /** Monday is 0. */
+    formatWeekday(weekdayIndex: number, style: DateStyle): string;
+    formatTime(time: WallTime): string;
+    formatHour(time: WallTime): string;
+}
+
+export const MISSING_VALUE = '–';
+const REFERENCE_MONDAY: IsoDate = '2024-01-01';
+
+/** Intl formatters are expensive to construct, so each is created on first use and kept. */
+export function createFormatters({ formatLocale, uses24HourClock }: ResolvedLocale): Formatters {
+    // Dates and wall times are formatted as UTC, so the device's time zone cannot shift them.
+    function createDateFormatter(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+        return new Intl.DateTimeFormat(formatLocale, { ...options, calendar: 'gregory', timeZone: 'UTC' });
+    }
+
+    const getDateFormatter = memoize((style: DateStyle) => createDateFormatter(DATE_STYLES[style]));
+    const getTimeFormatter = memoize((hasMinutes: boolean) => {
+        const is24Hour = uses24HourClock ?? !createDateFormatter({ hour: 'numeric' }).resolvedOptions().hour12;
+        return createDateFormatter({
+            hour: is24Hour ? '2-digit' : 'numeric',
+            hourCycle: is24Hour ? 'h23' : 'h12',
+            ...(hasMinutes && { minute: '2-digit' }),
+        });
+    });
+    const getDecimalFormatter = memoize(
+        (decimalCount: number) =>
+            new Intl.NumberFormat(formatLocale, {
+                minimumFractionDigits: decimalCount,
+                maximumFractionDigits: decimalCount,
+            })
+    );
+    const percentFormatter = new Intl.NumberFormat(formatLocale, { style: 'percent' });
+
+    const formatInteger = memoize((value: number) => getDecimalFormatter(0).format(value));
+    const formatAverage = memoize((value: number) => getDecimalFormatter(1).format(value));
+
+    function formatDate(date: IsoDate, style: DateStyle): string {
+        return getDateFormatter(style).format(Date.parse(date));
+    }
+
+    return {
+        formatInteger,
+        formatAverage,
+        formatDate,
+        formatShortAverage: value => (Number.isInteger(value) ? formatInteger(value) : formatAverage(value)),
+        formatSigned: (value, decimalCount) => {
+            const formatter = getDecimalFormatter(decimalCount);
+            // Hermes on iOS lacks `signDisplay`. Replacing the minus keeps the locale's direction marks.
+            return value > 0 ? formatter.format(-value).replace(/[-−]/, '+') : formatter.format(value);
+        },
+        formatPercent: percent => percentFormatter.format(percent / 100),
+        formatIntegerRange: (minimum, maximum) =>
+            minimum === maximum ? formatInteger(minimum) : `${formatInteger(minimum)}–${formatInteger(maximum)}`,
+        formatDateRange: ({ start, end }, style) =>
+            start === end ? formatDate(start, style) : `${formatDate(start, style)} – ${formatDate(end, style)}`,
+        formatMonth: (month, style) => formatDate(`${month}-01`, style),
+        formatDayHeading: (date, today) =>
+            formatDate(date, getYear(date) === getYear(today) ? 'weekdayDayMonth' : 'full'),
+        formatWeekday: (weekdayIndex, style) => formatDate(addDays(REFERENCE_MONDAY, weekdayIndex), style),
+        formatTime: memoize(time => getTimeFormatter(true).format(Date.parse(`${REFERENCE_MONDAY}T${time}:00Z`))),
+        formatHour: time => getTimeFormatter(false).format(Date.parse(`${REFERENCE_MONDAY}T${time}:00Z`)),
+    };
+}
