@@ -27,6 +27,11 @@ module.exports = defineConfig([
             ],
         },
     },
+    // Tests combine layers, and jest.mock factories can only use require().
+    {
+        files: TEST_FILES,
+        rules: { 'import/no-restricted-paths': 'off', '@typescript-eslint/no-require-imports': 'off' },
+    },
     { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
     {
         files: ['**/*.{ts,tsx}'],

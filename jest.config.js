@@ -1,5 +1,8 @@
 const { compilerOptions } = require('./tsconfig.json');
 
+// Not UTC, and with clock changes at midnight, so that any use of the process's time zone fails a test.
+process.env.TZ = 'America/Santiago';
+
 const ESM_PACKAGES = [
     '(jest-)?react-native',
     '@react-native',

@@ -1,0 +1,53 @@
+import { memoize } from '@shared/lib/memoize';
+import type { Entry } from './entry';
+import { decodeEntry, encodeEntry } from './entry-codec';
+
+/** One month of entries in stored form. It is decoded on first use, so start-up does not parse the whole log. */
+export interface MonthBucket {
+    readonly entryCount: number;
+    readonly latestCreatedAt: number;
+    readonly chunks: readonly string[];
+}
+
+// In UTF-16 units of up to 3 UTF-8 bytes each, which keeps every stored value under 256 KB.
+const MAX_CHUNK_LENGTH = 64_000;
+
+const decodedEntries = new WeakMap<MonthBucket, readonly Entry[]>();
+
+/** Oldest first. The array keeps its identity for the lifetime of the bucket, so it can key other caches. */
+export const getBucketEntries = memoize<MonthBucket, readonly Entry[]>(
+    bucket => bucket.chunks.join('\n').split('\n').map(decodeEntry),
+    decodedEntries
+);
+
+function compareByWallClock(first: Entry, second: Entry): number {
+    if (first.recordedAt === second.recordedAt) return 0;
+    return first.recordedAt < second.recordedAt ? -1 : 1;
+}
+
+function joinIntoChunks(lines: readonly string[]): string[] {
+    const chunks: string[] = [];
+    let startIndex = 0;
+    let chunkLength = 0;
+    lines.forEach((line, index) => {
+        if (chunkLength + line.length > MAX_CHUNK_LENGTH) {
+            chunks.push(lines.slice(startIndex, index).join('\n'));
+            startIndex = index;
+            chunkLength = 0;
+        }
+        chunkLength += line.length + 1;
+    });
+    return [...chunks, lines.slice(startIndex).join('\n')];
+}
+
+/** `entries` must not be empty. */
+export function createBucket(entries: readonly Entry[]): MonthBucket {
+    const sortedEntries = [...entries].sort(compareByWallClock);
+    const bucket = {
+        entryCount: entries.length,
+        latestCreatedAt: entries.reduce((latest, entry) => Math.max(latest, entry.createdAt), 0),
+        chunks: joinIntoChunks(sortedEntries.map(encodeEntry)),
+    };
+    decodedEntries.set(bucket, sortedEntries);
+    return bucket;
+}
