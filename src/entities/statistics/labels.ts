@@ -1,0 +1,92 @@
+import type { IsoDate } from '@shared/dates/calendar';
+import type { Localization } from '@shared/i18n/localization';
+import { computePercent } from '@shared/lib/rounding';
+import { getRatingColors } from '@shared/theme/colors';
+import type { DaySummary } from './day-summary';
+import { TIME_BAND_HOURS, TIME_BANDS, type Patterns } from './patterns';
+import type { PeriodStatistics } from './period-statistics';
+import { RATING_LEVEL_BOUNDS, RATING_LEVELS, type RatingLevel } from './rating-level';
+import type { Trend } from './trend';
+
+// Wording that the screens and the report share.
+
+const MAX_DAY_MONTH_TICK_DAY_COUNT = 300;
+const DAYS_PER_YEAR = 365;
+
+export interface LevelShare {
+    readonly level: RatingLevel;
+    readonly label: string;
+    readonly dayCount: number;
+    readonly valueLabel: string;
+    readonly color: string;
+}
+
+export function formatLevel(level: RatingLevel, { t, formatIntegerRange }: Localization): string {
+    const { minimum, maximum } = RATING_LEVEL_BOUNDS[level];
+    return t(`levels.${level}`, { range: formatIntegerRange(minimum, maximum) });
+}
+
+export function listLevelShares(
+    { days, dayCountsByLevel }: PeriodStatistics,
+    localization: Localization
+): LevelShare[] {
+    const { t, formatPercent } = localization;
+    return RATING_LEVELS.map(level => {
+        const dayCount = dayCountsByLevel[level];
+        return {
+            level,
+            label: formatLevel(level, localization),
+            dayCount,
+            valueLabel: `${t('counts.days', { count: dayCount })} · ${formatPercent(computePercent(dayCount, days.length))}`,
+            color: getRatingColors(RATING_LEVEL_BOUNDS[level].colorRating).fill,
+        };
+    });
+}
+
+/** Sentences with `<b>` tags. */
+export function describeTrend(trend: Trend, { t, formatSigned, formatAverage }: Localization): string[] {
+    const slope = formatSigned(trend.slopePerWeek, 2);
+    const slowDirection = trend.fittedChange > 0 ? 'rose' : 'fell';
+    const sentence = trend.isSlowChange
+        ? t(`trend.slowChange.${slowDirection}`, { slope, change: formatAverage(Math.abs(trend.fittedChange)) })
+        : t(`trend.sentence.${trend.direction}`, { slope, change: formatSigned(trend.fittedChange, 1) });
+    return trend.hasFewDays ? [sentence, t('trend.fewDays')] : [sentence];
+}
+
+export function formatTimeBand(bandIndex: number, { t, formatIntegerRange }: Localization): string {
+    const hours = formatIntegerRange(TIME_BAND_HOURS[bandIndex], TIME_BAND_HOURS[bandIndex + 1]);
+    return `${t(`patterns.timeBands.${TIME_BANDS[bandIndex]}`)}\u00a0${hours}`;
+}
+
+export function describePattern({ better, worse }: Patterns['weekdays' | 'timeBands'], { t }: Localization): string[] {
+    return [better && t(`patterns.better.${better}`), worse && t(`patterns.worse.${worse}`)].filter(
+        sentence => sentence !== null
+    );
+}
+
+export function describeDay(
+    date: IsoDate,
+    day: DaySummary | undefined,
+    { t, formatDate, formatAverage }: Localization
+): string {
+    const name = formatDate(date, 'full');
+    if (!day) return t('spoken.empty', { name });
+    return t('spoken.average', { name, average: formatAverage(day.average), count: day.entries.length });
+}
+
+export function formatDateTick(
+    date: IsoDate,
+    { calendarDayCount }: PeriodStatistics,
+    { formatDate }: Localization
+): string {
+    return formatDate(date, calendarDayCount > MAX_DAY_MONTH_TICK_DAY_COUNT ? 'monthShortYear' : 'dayMonth');
+}
+
+/** Includes the year if day and month alone are ambiguous within the period. */
+export function formatDateInPeriod(
+    date: IsoDate,
+    { calendarDayCount }: PeriodStatistics,
+    { formatDate }: Localization
+): string {
+    return formatDate(date, calendarDayCount > DAYS_PER_YEAR ? 'medium' : 'dayMonth');
+}
