@@ -1,0 +1,88 @@
+import History from 'lucide-react-native/icons/history';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Type from 'lucide-react-native/icons/type';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { selectSettings } from '@entities/settings/settings-slice';
+import { useUpdateSettings } from '@entities/settings/use-update-settings';
+import { PERIOD_PRESETS, resolvePeriod } from '@entities/statistics/period';
+import { addDays, type DateRange, type IsoDate } from '@shared/dates/calendar';
+import { useToday } from '@shared/dates/today-provider';
+import { DateRangeRows } from '@shared/ui/calendar/date-row';
+import { ChoiceGroup } from '@shared/ui/choice-group';
+import { Icon } from '@shared/ui/icon';
+import { RowGroup, StaticRow, SwitchRow } from '@shared/ui/row';
+import { TextField } from '@shared/ui/text-field';
+import type { ReportDraft } from './use-report-draft';
+
+const MAX_TITLE_LENGTH = 80;
+
+function getRangeSince({ end }: DateRange, today: IsoDate): DateRange {
+    return { start: end < today ? addDays(end, 1) : today, end: today };
+}
+
+function QuickRanges({ draft: { range, setRange } }: { draft: ReportDraft }): ReactNode {
+    const { t } = useTranslation();
+    const today = useToday();
+    // Fixed at mount, so that printing does not change the choice before the same report is shared.
+    const [lastReportRange] = useState(useSelector(selectSettings).lastReportRange);
+    const choices = [
+        ...(lastReportRange
+            ? [{ value: 'sinceLast', label: t('report.sinceLast'), range: getRangeSince(lastReportRange, today) }]
+            : []),
+        ...PERIOD_PRESETS.map(preset => ({
+            value: preset,
+            label: t(`period.presets.${preset}`),
+            range: resolvePeriod(preset, today),
+        })),
+    ];
+    const selectedChoice = choices.find(choice => choice.range.start === range.start && choice.range.end === range.end);
+    return (
+        <ChoiceGroup
+            variant="chips"
+            label={t('period.label')}
+            options={choices}
+            selectedValue={selectedChoice?.value ?? null}
+            onSelect={value => setRange(choices.find(choice => choice.value === value)?.range ?? range)}
+        />
+    );
+}
+
+export function ReportOptions({ draft }: { draft: ReportDraft }): ReactNode {
+    const { t } = useTranslation();
+    const settings = useSelector(selectSettings);
+    const updateSettings = useUpdateSettings();
+    return (
+        <>
+            <QuickRanges draft={draft} />
+            <RowGroup>
+                <DateRangeRows range={draft.range} onChange={draft.setRange} />
+                <StaticRow>
+                    <Icon icon={Type} color="muted" />
+                    <TextField
+                        label={t('report.titleLabel')}
+                        placeholder={t('report.titlePlaceholder')}
+                        value={draft.title}
+                        onChangeText={draft.setTitle}
+                        maxLength={MAX_TITLE_LENGTH}
+                        enterKeyHint="done"
+                        className="-my-1.5 min-w-0 flex-1 px-0"
+                    />
+                </StaticRow>
+                <SwitchRow
+                    icon={NotebookPen}
+                    label={t('report.includeNotes')}
+                    isOn={settings.reportIncludeNotes}
+                    onChange={reportIncludeNotes => updateSettings({ reportIncludeNotes })}
+                />
+                <SwitchRow
+                    icon={History}
+                    label={t('report.includeComparison')}
+                    isOn={settings.reportIncludeComparison}
+                    onChange={reportIncludeComparison => updateSettings({ reportIncludeComparison })}
+                />
+            </RowGroup>
+        </>
+    );
+}
