@@ -1,0 +1,55 @@
+import type { IsoDate } from '@shared/dates/calendar';
+import { visitIncrementally, type IncrementalTask } from '@shared/lib/incremental-task';
+import type { CsvRow } from '../file/csv-rows';
+import { DATE_ORDERS, readDate, splitTimestamp, type DateOrder, type DateReading } from '../values/date-parser';
+
+interface OrderDependentDate {
+    readonly text: string;
+    readonly readings: Partial<Record<DateOrder, IsoDate>>;
+}
+
+export interface DateColumn {
+    /** The date and time part of each row's date cell, in row order. */
+    readonly cells: readonly (readonly [dateText: string, timeText: string])[];
+    readonly readingsByText: ReadonlyMap<string, DateReading>;
+    /** Null if no date depends on the order. */
+    readonly example: OrderDependentDate | null;
+    /** Null if the dates do not determine the order. */
+    readonly detectedOrder: DateOrder | null;
+}
+
+function isAmbiguous({ readings }: OrderDependentDate, orders: readonly DateOrder[]): boolean {
+    return new Set(orders.map(order => readings[order]).filter(Boolean)).size > 1;
+}
+
+function detectDateOrder(dates: readonly OrderDependentDate[]): DateOrder | null {
+    const validOrders = DATE_ORDERS.filter(order => dates.every(({ readings }) => order in readings));
+    // DD.MM.YYYY is a specified format, so a dotted file is never taken as month first without asking.
+    if (dates.every(({ text }) => /\d\.\s*\d+\./.test(text)))
+        return validOrders.includes('dayFirst') ? 'dayFirst' : null;
+    return dates.some(date => isAmbiguous(date, validOrders)) ? null : (validOrders[0] ?? null);
+}
+
+/** Parses each distinct date once. */
+export function* analyzeDateColumn(rows: readonly CsvRow[], columnIndex: number): IncrementalTask<DateColumn> {
+    const cells: [string, string][] = [];
+    const readingsByText = new Map<string, DateReading>();
+    const orderDependentDates: OrderDependentDate[] = [];
+
+    yield* visitIncrementally(rows, row => {
+        const cell = splitTimestamp(row.cells[columnIndex] ?? '');
+        const text = cell[0];
+        cells.push(cell);
+        if (readingsByText.has(text)) return;
+        const reading = readDate(text);
+        readingsByText.set(text, reading);
+        if (reading !== null && typeof reading === 'object') orderDependentDates.push({ text, readings: reading });
+    });
+
+    return {
+        cells,
+        readingsByText,
+        example: orderDependentDates.find(date => isAmbiguous(date, DATE_ORDERS)) ?? orderDependentDates[0] ?? null,
+        detectedOrder: detectDateOrder(orderDependentDates),
+    };
+}
