@@ -1,0 +1,1 @@
+export const PDF_ENDPOINT_PATH = '/dev/pdf';

@@ -1,0 +1,3 @@
+import { startPreviewServer } from './preview-server';
+
+void startPreviewServer(Number(process.env.PORT ?? 4173)).then(({ url }) => console.log(`Tenmark preview: ${url}`));
