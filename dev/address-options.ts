@@ -7,10 +7,10 @@ import { generateSampleEntries } from './sample-log';
 
 const OWNERSHIP_KEY = 'dev-store-ownership';
 
-async function fillEmptyLog(storage: StorageService, entryCount: number): Promise<void> {
+async function fillEmptyLog(storage: StorageService, entryCount: number, seed: number | undefined): Promise<void> {
     const database = await openDatabase(storage);
     if (database.recovery !== null || !selectIsLogEmpty(database.store.getState())) return;
-    await database.commitAction(importEntries(generateSampleEntries(entryCount, readClock())));
+    await database.commitAction(importEntries(generateSampleEntries(entryCount, readClock(), seed)));
 }
 
 /** Applies the query parameters that docs/development.md lists. */
@@ -20,7 +20,7 @@ export async function applyAddressOptions(storage: StorageService): Promise<void
 
     const parameters = new URLSearchParams(location.search);
     const sampleCount = Math.floor(Number(parameters.get('sample')));
-    if (sampleCount > 0) await fillEmptyLog(storage, sampleCount);
+    if (sampleCount > 0) await fillEmptyLog(storage, sampleCount, Number(parameters.get('seed')) || undefined);
 
     for (const name of OUTCOME_NAMES) {
         const outcome = OUTCOME_OPTIONS[name].find(option => option === parameters.get(name));

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { addDays } from '@shared/dates/calendar';
+import { isIsoDate } from '@shared/dates/calendar';
 import { getTimestampDate } from '@shared/dates/time-zone';
 import { MAX_RATING, MIN_RATING, type Entry } from './entry';
 
@@ -7,7 +7,11 @@ const SOURCES = ['manual', 'import'] as const;
 
 const rowSchema = v.strictTuple([
     v.pipe(v.string(), v.nonEmpty()), // id
-    v.pipe(v.string(), v.isoTimestamp()), // recordedAt
+    v.pipe(
+        v.string(),
+        v.isoTimestamp(),
+        v.check(timestamp => isIsoDate(getTimestampDate(timestamp)))
+    ), // recordedAt
     v.pipe(v.number(), v.integer(), v.minValue(MIN_RATING), v.maxValue(MAX_RATING)), // rating
     v.nullable(v.string()), // note
     v.picklist([0, 1]), // index into SOURCES
@@ -24,9 +28,8 @@ export function encodeEntry({ id, recordedAt, rating, note, source, createdAt, u
     return JSON.stringify(row);
 }
 
-/** Does not validate: `line` must come from a chunk with a verified checksum. */
-export function decodeEntry(line: string): Entry {
-    const row = JSON.parse(line) as EntryRow;
+function convertRowToEntry(row: EntryRow): Entry {
+    // Indexed instead of destructured, which allocates an iterator per row without a JIT.
     return {
         id: row[0],
         rating: row[2],
@@ -39,14 +42,16 @@ export function decodeEntry(line: string): Entry {
     };
 }
 
+/** Does not validate: the checksum of `chunk` must have been verified. */
+export function decodeEntries(chunk: string): Entry[] {
+    const rows: EntryRow[] = JSON.parse(`[${chunk.replaceAll('\n', ',')}]`);
+    return rows.map(convertRowToEntry);
+}
+
 /** Decodes the valid lines of a possibly corrupt chunk and drops the others. */
 export function decodeValidEntries(chunk: string): Entry[] {
-    const entries = chunk
-        .split('\n')
-        .filter(line => v.is(lineSchema, line))
-        .map(decodeEntry);
-    // The schema accepts days that the month lacks, such as 30 February.
-    return entries.filter(
-        ({ localDate }) => !Number.isNaN(Date.parse(localDate)) && addDays(localDate, 0) === localDate
-    );
+    return chunk.split('\n').flatMap(line => {
+        const row = v.safeParse(lineSchema, line);
+        return row.success ? convertRowToEntry(row.output) : [];
+    });
 }

@@ -1,6 +1,6 @@
 import { memoize } from '@shared/lib/memoize';
 import type { Entry } from './entry';
-import { decodeEntry, encodeEntry } from './entry-codec';
+import { decodeEntries, encodeEntry } from './entry-codec';
 
 /** One month of entries in stored form. It is decoded on first use, so start-up does not parse the whole log. */
 export interface MonthBucket {
@@ -16,7 +16,7 @@ const decodedEntries = new WeakMap<MonthBucket, readonly Entry[]>();
 
 /** Oldest first. The array keeps its identity for the lifetime of the bucket, so it can key other caches. */
 export const getBucketEntries = memoize<MonthBucket, readonly Entry[]>(
-    bucket => bucket.chunks.join('\n').split('\n').map(decodeEntry),
+    bucket => decodeEntries(bucket.chunks.join('\n')),
     decodedEntries
 );
 

@@ -46,7 +46,8 @@ type Point = string;
 const INSET = 8;
 const GRID_RATINGS = [1, 4, 7, 10];
 const DATE_LABEL_WIDTH = 92;
-const MIN_RANGE_BAR_SPACING = 1.5;
+// Closer than this, range bars and dot outlines merge into a solid area.
+const MIN_DISTINCT_DAY_SPACING = 1.5;
 const MIN_CONNECTOR_SPACING = 3;
 const MAX_MOVING_AVERAGE_DAY_COUNT = 732;
 
@@ -119,7 +120,8 @@ export function computeChartGeometry(statistics: PeriodStatistics, options: Char
     const buildDotsPath = (dotDays: readonly DaySummary[]): string =>
         dotDays.map(day => buildDotPath(getDayPoint(day))).join('');
 
-    const rangeDays = daySpacing >= MIN_RANGE_BAR_SPACING ? days.filter(day => day.minimum < day.maximum) : [];
+    const distinctDays = daySpacing >= MIN_DISTINCT_DAY_SPACING ? days : [];
+    const rangeDays = distinctDays.filter(day => day.minimum < day.maximum);
     const connectedDays = hasConnectors ? days : [];
     const gridPath = GRID_RATINGS.map(rating => `M0 ${getY(rating).toFixed(1)}H${width}`).join('');
     const rangePath = rangeDays
@@ -136,7 +138,7 @@ export function computeChartGeometry(statistics: PeriodStatistics, options: Char
 
     const line = { id: 'line', path: linePath, color: palette.ink, width: 2.2 };
     const dots = [
-        { id: 'outlines', path: buildDotsPath(connectedDays), color: palette.muted, width: dotSize + 1.2 },
+        { id: 'outlines', path: buildDotsPath(distinctDays), color: palette.muted, width: dotSize + 1.2 },
         ...[...groupItems(days, day => Math.round(day.average))].map(([rating, ratingDays]) => ({
             id: `dots-${rating}`,
             path: buildDotsPath(ratingDays),

@@ -7,6 +7,12 @@ import { ENTRY_COLUMNS } from './csv-writer';
 // Dates and times are serial numbers, because SheetJS shifts Date cells by the time zone.
 const UNIX_EPOCH_SERIAL = 25_569;
 
+const DATE_FORMAT = 'yyyy-mm-dd';
+const TIME_FORMAT = 'hh:mm';
+const AVERAGE_FORMAT = '0.0';
+// SheetJS would number these from 60, but ids below 164 are reserved and some readers then see plain numbers.
+const FORMAT_TABLE = { 0: 'General', 164: DATE_FORMAT, 165: TIME_FORMAT, 166: AVERAGE_FORMAT };
+
 // An underscore that would start an OOXML escape, and the characters that SheetJS writes as invalid XML.
 const UNSAFE_CHARACTERS = /_(?=x[0-9a-f]{4})|[\ufffe\uffff]/gi;
 
@@ -19,13 +25,17 @@ function createTextCell(text: string): CellObject {
 }
 
 function createDateCell(day: DaySummary): CellObject {
-    return { t: 'n', v: day.dayNumber + UNIX_EPOCH_SERIAL, z: 'yyyy-mm-dd' };
+    return { t: 'n', v: day.dayNumber + UNIX_EPOCH_SERIAL, z: DATE_FORMAT };
 }
 
 function listEntryRows(day: DaySummary): CellObject[][] {
     const dateCell = createDateCell(day);
     return day.entries.map(entry => {
-        const timeCell: CellObject = { t: 'n', v: getMinuteOfDay(getEntryTime(entry)) / MINUTES_PER_DAY, z: 'hh:mm' };
+        const timeCell: CellObject = {
+            t: 'n',
+            v: getMinuteOfDay(getEntryTime(entry)) / MINUTES_PER_DAY,
+            z: TIME_FORMAT,
+        };
         const row: CellObject[] = [dateCell, timeCell, { t: 'n', v: entry.rating }];
         if (entry.note !== null) row.push(createTextCell(entry.note));
         return row;
@@ -33,7 +43,7 @@ function listEntryRows(day: DaySummary): CellObject[][] {
 }
 
 function createDailyRow(day: DaySummary): CellObject[] {
-    return [createDateCell(day), { t: 'n', v: day.average, z: '0.0' }, { t: 'n', v: day.entries.length }];
+    return [createDateCell(day), { t: 'n', v: day.average, z: AVERAGE_FORMAT }, { t: 'n', v: day.entries.length }];
 }
 
 /** A dense worksheet: an array of rows that also carries the sheet's properties. */
@@ -47,7 +57,7 @@ function createSheet(columns: string[], columnWidths: number[], rows: CellObject
 }
 
 export function writeWorkbook(days: readonly DaySummary[]): Uint8Array<ArrayBuffer> {
-    const workbook = utils.book_new();
+    const workbook = { ...utils.book_new(), SSF: FORMAT_TABLE };
     utils.book_append_sheet(
         workbook,
         createSheet(ENTRY_COLUMNS, [12, 9, 9, 70], days.flatMap(listEntryRows)),
@@ -58,11 +68,6 @@ export function writeWorkbook(days: readonly DaySummary[]): Uint8Array<ArrayBuff
         createSheet(['date', 'average', 'count'], [12, 11, 9], days.map(createDailyRow)),
         'Daily'
     );
-    const buffer: ArrayBuffer = writeXLSX(workbook, {
-        type: 'array',
-        bookType: 'xlsx',
-        bookSST: true,
-        compression: true,
-    });
-    return new Uint8Array(buffer);
+    // Without Node, `buffer` returns a Uint8Array directly, whereas `array` converts through a binary string.
+    return writeXLSX(workbook, { type: 'buffer', bookType: 'xlsx', bookSST: true, compression: true });
 }

@@ -57,7 +57,7 @@ export function LockScreen({ onAuthenticate, onOpenWithoutPasscode }: LockScreen
 
     return (
         <PrivacyCover footer={footer}>
-            <Text role="heading" size="xl" weight="semibold" align="center">
+            <Text role="heading" aria-level={1} size="xl" weight="semibold" align="center">
                 {t('lock.title')}
             </Text>
             {result === 'failed' && <ErrorText message={t('lock.failed')} />}

@@ -25,6 +25,13 @@ export function getIsoDate(dayNumber: number): IsoDate {
     return new Date(dayNumber * MS_PER_DAY).toISOString().slice(0, 10);
 }
 
+/** False for any other format and for days that the month lacks, such as 30 February. */
+export function isIsoDate(text: string): boolean {
+    if (!/^\d{4}-\d\d-\d\d$/.test(text)) return false;
+    const dayNumber = getDayNumber(text);
+    return !Number.isNaN(dayNumber) && getIsoDate(dayNumber) === text;
+}
+
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
     return getIsoDate(getDayNumber(date) + dayCount);
 }

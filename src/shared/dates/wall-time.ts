@@ -2,6 +2,10 @@ import type { WallTime } from './calendar';
 
 export const MINUTES_PER_DAY = 1440;
 
+export function isWallTime(text: string): boolean {
+    return /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
+}
+
 export function getMinuteOfDay(time: WallTime): number {
     return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 }

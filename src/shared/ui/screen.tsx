@@ -49,7 +49,7 @@ export function Screen({
                         )}
                     </View>
                     <View className="flex-1">
-                        <Text role="heading" size="xl" weight="semibold" align="center" isCompact>
+                        <Text role="heading" aria-level={1} size="xl" weight="semibold" align="center" isCompact>
                             {title}
                         </Text>
                         {subtitle !== undefined && (

@@ -26,7 +26,10 @@ export function TextField({ label, className, ...inputProps }: TextFieldProps): 
             importantForAutofill="no"
             keyboardAppearance={colorScheme}
             placeholderTextColor={palette.muted}
-            className={twMerge('min-h-11 rounded-lg px-3 py-2 text-base text-ink', className)}
+            className={twMerge(
+                'min-h-11 rounded-lg px-3 py-2 text-base text-ink web:placeholder:text-muted',
+                className
+            )}
             // Unlike Text, TextInput does not mirror its alignment.
             style={[fontStyle, { textAlign: isRightToLeft ? 'right' : 'auto' }]}
             {...inputProps}

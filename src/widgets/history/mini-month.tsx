@@ -4,6 +4,7 @@ import { Path, Svg } from 'react-native-svg';
 import { indexDaysByDate } from '@entities/statistics/day-summary';
 import type { MonthSummary } from '@entities/statistics/month-summary';
 import { listCalendarWeeks } from '@shared/dates/calendar';
+import { useToday } from '@shared/dates/today-provider';
 import { useLocalization } from '@shared/i18n/localization-provider';
 import { groupItems } from '@shared/lib/collections';
 import { getRatingColors } from '@shared/theme/colors';
@@ -30,13 +31,15 @@ interface MiniMonthProps {
 export function MiniMonth({ summary: { month, days, average }, isDisabled, onPress }: MiniMonthProps): ReactNode {
     const { t, firstWeekdayIndex, isRightToLeft, formatMonth, formatAverage } = useLocalization();
     const { palette } = useTheme();
+    const today = useToday();
     const daysByDate = indexDaysByDate(days);
     const cells = listCalendarWeeks(month, firstWeekdayIndex).flatMap((week, rowIndex) =>
         week.flatMap((date, weekdayIndex) => {
             if (date === null) return [];
             const day = daysByDate.get(date);
             const path = buildCellPath(isRightToLeft ? 6 - weekdayIndex : weekdayIndex, rowIndex);
-            return [{ path, color: day ? getRatingColors(day.average).fill : palette.well }];
+            const emptyColor = date > today ? palette.page : palette.line;
+            return [{ path, color: day ? getRatingColors(day.average).fill : emptyColor }];
         })
     );
     const name = formatMonth(month, 'monthYear');
@@ -44,8 +47,8 @@ export function MiniMonth({ summary: { month, days, average }, isDisabled, onPre
         average === null ? t('spoken.empty', { name }) : t('spoken.month', { name, average: formatAverage(average) });
 
     return (
-        <Touchable label={label} disabled={isDisabled} onPress={onPress} className="w-[33.3%] gap-0.5 px-1.5 py-1">
-            <View className="flex-row justify-between px-0.5">
+        <Touchable label={label} disabled={isDisabled} onPress={onPress} className="gap-0.5 px-1 py-1">
+            <View className="flex-row flex-wrap justify-between px-0.5">
                 <Caption numberOfLines={1} adjustsFontSizeToFit isCompact className="shrink">
                     {formatMonth(month, 'monthShort')}
                 </Caption>

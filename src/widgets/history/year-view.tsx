@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { RATINGS } from '@entities/entry/entry';
 import { selectLog } from '@entities/entry/log-slice';
@@ -14,6 +14,9 @@ import { Card } from '@shared/ui/card';
 import { ScreenScrollView } from '@shared/ui/screen';
 import { Text } from '@shared/ui/text';
 import { MiniMonth } from './mini-month';
+
+// A shorter screen fits the year in three rows of four months.
+const MIN_FOUR_ROW_ASPECT_RATIO = 2.1;
 
 interface YearViewProps {
     initialYear: number;
@@ -53,6 +56,8 @@ function RatingLegend(): ReactNode {
 
 export function YearView({ initialYear, maxMonth, onOpenMonth }: YearViewProps): ReactNode {
     const [year, setYear] = useState(initialYear);
+    const { width, height } = useWindowDimensions();
+    const isTallScreen = height / width >= MIN_FOUR_ROW_ASPECT_RATIO;
     const range = getYearRange(year);
     const summaries = summarizeMonths(getDaySummaries(useSelector(selectLog), range), range);
     return (
@@ -61,12 +66,13 @@ export function YearView({ initialYear, maxMonth, onOpenMonth }: YearViewProps):
                 <YearHeader year={year} maxYear={getYear(maxMonth)} onChange={setYear} />
                 <View className="flex-row flex-wrap">
                     {summaries.map((summary, monthIndex) => (
-                        <MiniMonth
-                            key={monthIndex}
-                            summary={summary}
-                            isDisabled={summary.month > maxMonth}
-                            onPress={() => onOpenMonth(summary.month)}
-                        />
+                        <View key={monthIndex} className={isTallScreen ? 'w-[33.3%] px-0.5' : 'w-1/4'}>
+                            <MiniMonth
+                                summary={summary}
+                                isDisabled={summary.month > maxMonth}
+                                onPress={() => onOpenMonth(summary.month)}
+                            />
+                        </View>
                     ))}
                 </View>
                 <RatingLegend />

@@ -12,6 +12,8 @@ import { Heading } from '@shared/ui/heading';
 import { Text } from '@shared/ui/text';
 
 const MAX_BAR_HEIGHT = 150;
+// What fits in one row of labels on a screen 320 wide.
+const ROW_CHARACTER_COUNT = 36;
 
 interface GroupNames {
     readonly short: string;
@@ -56,11 +58,17 @@ function PatternBar({
     );
 }
 
-function PatternBarLabel({ group, name }: { group: PatternGroup; name: string }): ReactNode {
+interface PatternBarLabelProps {
+    group: PatternGroup;
+    name: string;
+    nameSize: 'xs' | 'sm';
+}
+
+function PatternBarLabel({ group, name, nameSize }: PatternBarLabelProps): ReactNode {
     const { t, formatInteger } = useLocalization();
     return (
         <View className="flex-1">
-            <Text size="sm" align="center" numberOfLines={1} adjustsFontSizeToFit isCompact>
+            <Text size={nameSize} align="center" numberOfLines={1} adjustsFontSizeToFit isCompact>
                 {name}
             </Text>
             <Caption size="xs" align="center" isCompact>{`${formatInteger(group.entryCount)}×`}</Caption>
@@ -82,6 +90,7 @@ interface PatternCardProps {
 
 export function PatternCard({ title, pattern, groupNames }: PatternCardProps): ReactNode {
     const localization = useLocalization();
+    const hasLongNames = groupNames.some(({ short }) => short.length > ROW_CHARACTER_COUNT / groupNames.length);
     const sentences = describePattern(pattern, localization);
     return (
         <Card>
@@ -99,7 +108,12 @@ export function PatternCard({ title, pattern, groupNames }: PatternCardProps): R
                 </View>
                 <View aria-hidden className="flex-row">
                     {pattern.groups.map((group, index) => (
-                        <PatternBarLabel key={group.key} group={group} name={groupNames[index].short} />
+                        <PatternBarLabel
+                            key={group.key}
+                            group={group}
+                            name={groupNames[index].short}
+                            nameSize={hasLongNames ? 'xs' : 'sm'}
+                        />
                     ))}
                 </View>
             </View>

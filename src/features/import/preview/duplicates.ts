@@ -1,52 +1,74 @@
 import { getEntryTime, type Entry } from '@entities/entry/entry';
 import { getMonthEntries, type Log } from '@entities/entry/log';
-import { getIsoMonth, type IsoMonth } from '@shared/dates/calendar';
+import { getIsoMonth } from '@shared/dates/calendar';
 import { groupItems } from '@shared/lib/collections';
-import { visitIncrementally, type IncrementalTask } from '@shared/lib/incremental-task';
-import { memoize } from '@shared/lib/memoize';
+import type { IncrementalTask } from '@shared/lib/incremental-task';
 import type { ImportRow } from './import-row';
 
 /** The stored entry that each duplicate row matches. */
 export type Duplicates = ReadonlyMap<ImportRow, Entry>;
 
-function getSlotKey(time: string, rating: number): string {
-    return `${time} ${rating}`;
+interface Unmatched {
+    readonly rows: readonly ImportRow[];
+    readonly entries: readonly Entry[];
 }
 
-function getExactKey(time: string, rating: number, note: string | null): string {
-    return `${time} ${rating} ${note ?? ''}`;
+function getSlotKey(date: string, time: string, rating: number): string {
+    return `${date} ${time} ${rating}`;
 }
 
-/** Pairs rows and entries of one day that have the same key, each at most once. Returns the unpaired rest. */
+function getExactKey(date: string, time: string, rating: number, note: string | null): string {
+    return `${getSlotKey(date, time, rating)} ${note ?? ''}`;
+}
+
+function isExactMatch(row: ImportRow, entry: Entry | undefined): boolean {
+    return (
+        row.rating === entry?.rating &&
+        row.note === entry.note &&
+        row.date === entry.localDate &&
+        row.time === getEntryTime(entry)
+    );
+}
+
+/** A reimported export lists the stored entries in their own order, which needs no keys. */
+function matchCommonPrefix({ rows, entries }: Unmatched, duplicates: Map<ImportRow, Entry>): Unmatched {
+    let index = 0;
+    while (index < rows.length && isExactMatch(rows[index], entries[index])) {
+        duplicates.set(rows[index], entries[index]);
+        index++;
+    }
+    return { rows: rows.slice(index), entries: entries.slice(index) };
+}
+
 function matchByKey(
-    rows: readonly ImportRow[],
-    entries: readonly Entry[],
+    { rows, entries }: Unmatched,
     getKey: typeof getExactKey,
     duplicates: Map<ImportRow, Entry>
-): { rows: ImportRow[]; entries: Entry[] } {
-    const entriesByKey = groupItems(entries, entry => getKey(getEntryTime(entry), entry.rating, entry.note));
-    const unpairedRows: ImportRow[] = [];
+): Unmatched {
+    if (rows.length === 0 || entries.length === 0) return { rows, entries };
+    // Reversed, so that pop() returns the oldest entry of a key.
+    const entriesByKey = groupItems([...entries].reverse(), entry =>
+        getKey(entry.localDate, getEntryTime(entry), entry.rating, entry.note)
+    );
+    const unmatchedRows: ImportRow[] = [];
     rows.forEach(row => {
-        const entry = entriesByKey.get(getKey(row.time, row.rating, row.note))?.pop();
+        const entry = entriesByKey.get(getKey(row.date, row.time, row.rating, row.note))?.pop();
         if (entry) duplicates.set(row, entry);
-        else unpairedRows.push(row);
+        else unmatchedRows.push(row);
     });
-    return { rows: unpairedRows, entries: unpairedRows.length > 0 ? [...entriesByKey.values()].flat() : [] };
+    return { rows: unmatchedRows, entries: [...entriesByKey.values()].flat().reverse() };
 }
 
 /** Matches rows one to one against stored entries of the same date, time and rating, equal notes first. */
 export function* findDuplicates(rows: readonly ImportRow[], log: Log): IncrementalTask<Duplicates> {
     const duplicates = new Map<ImportRow, Entry>();
-    // Newest first, so that pop() pairs rows with entries in chronological order.
-    const getEntriesByDate = memoize((month: IsoMonth) =>
-        groupItems([...getMonthEntries(log, month)].reverse(), entry => entry.localDate)
-    );
-
-    yield* visitIncrementally([...groupItems(rows, row => row.date)], ([date, dayRows]) => {
-        const dayEntries = getEntriesByDate(getIsoMonth(date)).get(date);
-        if (!dayEntries) return;
-        const unpaired = matchByKey(dayRows, dayEntries, getExactKey, duplicates);
-        if (unpaired.entries.length > 0) matchByKey(unpaired.rows, unpaired.entries, getSlotKey, duplicates);
-    });
+    let processedCount = 0;
+    for (const [month, monthRows] of groupItems(rows, row => getIsoMonth(row.date))) {
+        let unmatched = matchCommonPrefix({ rows: monthRows, entries: getMonthEntries(log, month) }, duplicates);
+        unmatched = matchByKey(unmatched, getExactKey, duplicates);
+        matchByKey(unmatched, getSlotKey, duplicates);
+        processedCount += monthRows.length;
+        yield processedCount / rows.length;
+    }
     return duplicates;
 }

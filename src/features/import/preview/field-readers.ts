@@ -1,5 +1,6 @@
 import { DEFAULT_ENTRY_TIME, MIN_RATING } from '@entities/entry/entry';
 import { addDays, MIN_DATE, type IsoDate, type WallTime } from '@shared/dates/calendar';
+import { isWallTime } from '@shared/dates/wall-time';
 import { memoize } from '@shared/lib/memoize';
 import { foldText } from '@shared/lib/text';
 import type { ImportMapping } from '../mapping/import-mapping';
@@ -35,6 +36,7 @@ export function createTimeReader(): FieldReader<WallTime> {
     // Cells with seconds are mostly distinct, but they normalize to at most 1,440 times.
     const parseNormalizedTime = memoize(parseTime);
     return memoize((cell): WallTime | RowError => {
+        if (isWallTime(cell)) return cell;
         const value = cleanValue(cell);
         if (value === '') return DEFAULT_ENTRY_TIME;
         return parseNormalizedTime(normalizeTime(value)) ?? { reason: 'invalidTime', value };

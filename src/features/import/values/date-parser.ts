@@ -1,4 +1,4 @@
-import type { IsoDate } from '@shared/dates/calendar';
+import { isIsoDate, type IsoDate } from '@shared/dates/calendar';
 import { foldText } from '@shared/lib/text';
 import { cleanValue } from './clean-value';
 import { findMonthNumber } from './month-names';
@@ -58,6 +58,8 @@ function readDateWithMonthName(text: string, numbers: string): IsoDate | null {
 }
 
 export function readDate(dateText: string): DateReading {
+    if (isIsoDate(dateText)) return dateText;
+
     const text = foldText(cleanValue(dateText));
     const numbers = text.match(/\d+/g)?.join(' ') ?? '';
     // Drops a weekday name before or after the date.

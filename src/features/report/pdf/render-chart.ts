@@ -4,17 +4,21 @@ import type { PeriodStatistics } from '@entities/statistics/period-statistics';
 import type { Localization } from '@shared/i18n/localization';
 import { PALETTES } from '@shared/theme/colors';
 import { renderHtml, type SafeHtml } from './html';
+import { computePageLayout } from './page-layout';
 
-const PLOT_HEIGHT = 180;
+/** What page 1 needs apart from the plot, in the language with the longest texts. */
+const RESERVED_PAGE_HEIGHT = 790;
 const AXIS_SIZE = 18;
 const LABEL_HALF_HEIGHT = 7;
 
-export function renderChart(statistics: PeriodStatistics, contentWidth: number, localization: Localization): SafeHtml {
+export function renderChart(statistics: PeriodStatistics, localization: Localization): SafeHtml {
     const { t, isRightToLeft, formatInteger } = localization;
+    const { contentWidth, pageHeight } = computePageLayout(localization.paperSize);
     const width = contentWidth - AXIS_SIZE;
+    const height = pageHeight - RESERVED_PAGE_HEIGHT;
     const geometry = computeChartGeometry(statistics, {
         width,
-        height: PLOT_HEIGHT,
+        height,
         palette: PALETTES.light,
         isRightToLeft,
     });
@@ -41,8 +45,8 @@ export function renderChart(statistics: PeriodStatistics, contentWidth: number, 
                 ${geometry.hasRangeBars && renderHtml`<span><i class="range"></i>${t('chart.dayRange')}</span>`}
             </p>
         </div>
-        <div class="chart muted small" style="height:${PLOT_HEIGHT + AXIS_SIZE - 4}px">
-            <svg width="${width}" height="${PLOT_HEIGHT}" fill="none" stroke-linecap="round" stroke-linejoin="round">
+        <div class="chart muted small" style="height:${height + AXIS_SIZE - 4}px">
+            <svg width="${width}" height="${height}" fill="none" stroke-linecap="round" stroke-linejoin="round">
                 ${paths}
             </svg>
             ${ratingLabels}${dateLabels}

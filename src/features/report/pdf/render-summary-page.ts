@@ -3,7 +3,6 @@ import { splitEmphasis } from '@shared/i18n/emphasis';
 import type { Localization } from '@shared/i18n/localization';
 import type { ReportModel } from '../model/report-model';
 import { renderHtml, type SafeHtml } from './html';
-import { computePageLayout } from './page-layout';
 import { renderChart } from './render-chart';
 import { renderTable } from './render-table';
 
@@ -20,7 +19,7 @@ function renderLevels(shares: readonly LevelShare[]): SafeHtml {
 }
 
 export function renderSummaryPage(model: ReportModel, title: string, localization: Localization): SafeHtml {
-    const { t, paperSize } = localization;
+    const { t } = localization;
     const figures = model.figures.map(
         ({ label, value, detail }) => renderHtml`<div class="figure">
             <p class="muted small">${label}</p><b>${value}</b><p class="muted small">${detail}</p>
@@ -34,7 +33,7 @@ export function renderSummaryPage(model: ReportModel, title: string, localizatio
         </header>
         <p class="summary">${renderEmphasis(model.summary)}</p>
         <div class="figures">${figures}</div>
-        ${renderChart(model.statistics, computePageLayout(paperSize).contentWidth, localization)}
+        ${renderChart(model.statistics, localization)}
         <h2>${t('figures.daysByRating')}</h2>
         ${renderLevels(model.levelShares)}
         <div class="patterns">${model.patternTables.map(table => renderTable(table, table.rows, localization))}</div>

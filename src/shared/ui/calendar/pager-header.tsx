@@ -86,7 +86,7 @@ export function MonthHeader({ month, maxMonth, onChange, onPressTitle }: MonthHe
                 onPress={onPressTitle}
                 className="min-h-11 flex-row items-center justify-center gap-1"
             >
-                <Text size="lg" weight="bold" align="center" className="shrink">
+                <Text size="lg" weight="bold" align="center" isCompact className="shrink">
                     {title}
                 </Text>
                 <Icon icon={ChevronDown} size={16} color="muted" />
