@@ -1,11 +1,9 @@
 import { utils, writeXLSX, type CellObject, type WorkSheet } from 'xlsx/xlsx.mjs';
 import { getEntryTime } from '@entities/entry/entry';
 import type { DaySummary } from '@entities/statistics/day-summary';
+import { UNIX_EPOCH_SERIAL } from '@shared/dates/calendar';
 import { getMinuteOfDay, MINUTES_PER_DAY } from '@shared/dates/wall-time';
 import { ENTRY_COLUMNS } from './csv-writer';
-
-// Dates and times are serial numbers, because SheetJS shifts Date cells by the time zone.
-const UNIX_EPOCH_SERIAL = 25_569;
 
 const DATE_FORMAT = 'yyyy-mm-dd';
 const TIME_FORMAT = 'hh:mm';
@@ -24,6 +22,7 @@ function createTextCell(text: string): CellObject {
     return { t: 's', v: escapedText };
 }
 
+/** A serial number, because SheetJS shifts Date cells by the time zone. */
 function createDateCell(day: DaySummary): CellObject {
     return { t: 'n', v: day.dayNumber + UNIX_EPOCH_SERIAL, z: DATE_FORMAT };
 }

@@ -15,6 +15,8 @@ export interface DateRange {
 
 export const MS_PER_DAY = 86_400_000;
 export const MIN_DATE: IsoDate = '1970-01-01';
+/** The spreadsheet serial number of day number 0. */
+export const UNIX_EPOCH_SERIAL = 25_569;
 
 /** Days since 1970-01-01. Calendar arithmetic runs in UTC, where every day has the same length. */
 export function getDayNumber(date: IsoDate): number {

@@ -41,6 +41,10 @@ test('a column named rating takes priority over other header words', () => {
     expect(previewCsv('date,mood,rating\n2025-02-03,1,7').mapping.columns.rating).toBe(2);
 });
 
+test("a language's main header word takes priority over a lesser English one", () => {
+    expect(previewCsv('Datum;Stimmung;remark;Notiz\n03.02.2025;7;a;b').mapping.columns.note).toBe(3);
+});
+
 test('an invalid first row of a file without a header is reported, not taken for the header', () => {
     const { rows } = previewCsv('2025-02-30,5\n2025-03-01,6', { columns: { date: 0, rating: 1 } });
     expect(rows.skippedRows).toEqual([{ line: 1, reason: 'invalidDate', value: '2025-02-30' }]);

@@ -14,11 +14,12 @@ export function normalizeHeader(cell: string): string {
         .trim();
 }
 
-// English comes first, and its first word is the specification's column name, so that name has priority.
+/** By priority: each language's first word, then each one's second. The specification's own name is first of all. */
 const listHeaderWords = memoize((field: EntryField) =>
-    LANGUAGE_TAGS.flatMap(language => loadTranslations(language).import.headerWords[field].split(',')).map(
-        normalizeHeader
-    )
+    LANGUAGE_TAGS.map(language => loadTranslations(language).import.headerWords[field].split(','))
+        .flatMap(words => words.map((word, rank) => ({ word: normalizeHeader(word), rank })))
+        .sort((first, second) => first.rank - second.rank)
+        .map(({ word }) => word)
 );
 
 /** The column index of each field, matched against the header words of all languages. */

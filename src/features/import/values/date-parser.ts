@@ -1,4 +1,4 @@
-import { isIsoDate, type IsoDate } from '@shared/dates/calendar';
+import { getIsoDate, isIsoDate, UNIX_EPOCH_SERIAL, type IsoDate } from '@shared/dates/calendar';
 import { foldText } from '@shared/lib/text';
 import { cleanValue } from './clean-value';
 import { findMonthNumber } from './month-names';
@@ -32,6 +32,8 @@ const MONTH_NAME_FORMATS = [
     { shape: /^\d{4} \d\d?$/, pattern: 'M yyyy d' },
 ];
 
+// A date cell that lost its format, from 1982 to 2064.
+const SPREADSHEET_SERIAL = /^[345]\d{4}$/;
 const TIME_SUFFIX = /(?:T|[\s,]+(?:at |um )?)(\d\d?:\d.*)$/;
 
 /** Separates the time from a date cell that holds a timestamp. */
@@ -61,6 +63,8 @@ export function readDate(dateText: string): DateReading {
     if (isIsoDate(dateText)) return dateText;
 
     const text = foldText(cleanValue(dateText));
+    if (SPREADSHEET_SERIAL.test(text)) return getIsoDate(Number(text) - UNIX_EPOCH_SERIAL);
+
     const numbers = text.match(/\d+/g)?.join(' ') ?? '';
     // Drops a weekday name before or after the date.
     const numericText = text.replace(/^\D+|\D+$/g, '');
