@@ -4,6 +4,7 @@ import { computePercent } from '@shared/lib/rounding';
 import { getRatingColors } from '@shared/theme/colors';
 import type { DaySummary } from './day-summary';
 import { TIME_BAND_HOURS, TIME_BANDS, type Patterns } from './patterns';
+import { PRESET_DAY_COUNTS, type PeriodPreset } from './period';
 import type { PeriodStatistics } from './period-statistics';
 import { RATING_LEVEL_BOUNDS, RATING_LEVELS, type RatingLevel } from './rating-level';
 import type { Trend } from './trend';
@@ -21,6 +22,10 @@ export interface LevelShare {
     readonly color: string;
 }
 
+export function formatPreset(preset: PeriodPreset, { t }: Localization): string {
+    return t(`period.presets.${preset}`, { days: PRESET_DAY_COUNTS[preset] });
+}
+
 export function formatLevel(level: RatingLevel, { t, formatIntegerRange }: Localization): string {
     const { minimum, maximum } = RATING_LEVEL_BOUNDS[level];
     return t(`levels.${level}`, { range: formatIntegerRange(minimum, maximum) });
@@ -30,14 +35,17 @@ export function listLevelShares(
     { days, dayCountsByLevel }: PeriodStatistics,
     localization: Localization
 ): LevelShare[] {
-    const { t, formatPercent } = localization;
+    const { t, formatPercent, joinLabels } = localization;
     return RATING_LEVELS.map(level => {
         const dayCount = dayCountsByLevel[level];
         return {
             level,
             label: formatLevel(level, localization),
             dayCount,
-            valueLabel: `${t('counts.days', { count: dayCount })} · ${formatPercent(computePercent(dayCount, days.length))}`,
+            valueLabel: joinLabels(
+                t('counts.days', { count: dayCount }),
+                formatPercent(computePercent(dayCount, days.length))
+            ),
             color: getRatingColors(RATING_LEVEL_BOUNDS[level].colorRating).fill,
         };
     });

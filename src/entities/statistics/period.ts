@@ -1,6 +1,6 @@
 import { getTrailingRange, type DateRange, type IsoDate } from '@shared/dates/calendar';
 
-const PRESET_DAY_COUNTS = { week: 7, month: 30, quarter: 90, year: 365 } as const;
+export const PRESET_DAY_COUNTS = { week: 7, month: 30, quarter: 90, year: 365 } as const;
 
 export type PeriodPreset = keyof typeof PRESET_DAY_COUNTS;
 export const PERIOD_PRESETS = Object.keys(PRESET_DAY_COUNTS) as PeriodPreset[];

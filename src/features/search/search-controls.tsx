@@ -27,7 +27,7 @@ export function SearchField({ query, onChange }: { query: string; onChange: (que
                 autoCapitalize="none"
                 clearButtonMode="while-editing"
                 enterKeyHint="search"
-                className="min-h-12 rounded-full ps-12"
+                className="min-h-12 rounded-full px-12"
             />
         </View>
     );

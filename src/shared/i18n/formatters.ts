@@ -18,10 +18,16 @@ const DATE_STYLES = {
     weekdayLong: { weekday: 'long' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+const HOUR_OPTIONS = {
+    h12: { hour: 'numeric', hourCycle: 'h12' },
+    h23: { hour: '2-digit', hourCycle: 'h23' },
+} as const;
+
+type DateStyle = keyof typeof DATE_STYLES;
 
 export interface Formatters {
     formatInteger(value: number): string;
+    formatTwoDigits(value: number): string;
     /** Always one decimal: 7.0. */
     formatAverage(value: number): string;
     /** No trailing zero: 7, 6.5. */
@@ -37,7 +43,8 @@ export interface Formatters {
     /** Monday is 0. */
     formatWeekday(weekdayIndex: number, style: DateStyle): string;
     formatTime(time: WallTime): string;
-    formatHour(time: WallTime): string;
+    /** `hour` is in [0, 23]. */
+    formatHour(hour: number): string;
 }
 
 export const MISSING_VALUE = '–';
@@ -51,14 +58,11 @@ export function createFormatters({ formatLocale, uses24HourClock }: ResolvedLoca
     }
 
     const getDateFormatter = memoize((style: DateStyle) => createDateFormatter(DATE_STYLES[style]));
-    const getTimeFormatter = memoize((hasMinutes: boolean) => {
-        const is24Hour = uses24HourClock ?? !createDateFormatter({ hour: 'numeric' }).resolvedOptions().hour12;
-        return createDateFormatter({
-            hour: is24Hour ? '2-digit' : 'numeric',
-            hourCycle: is24Hour ? 'h23' : 'h12',
-            ...(hasMinutes && { minute: '2-digit' }),
-        });
-    });
+    const is24Hour = uses24HourClock ?? !createDateFormatter({ hour: 'numeric' }).resolvedOptions().hour12;
+    const hourOptions = is24Hour ? HOUR_OPTIONS.h23 : HOUR_OPTIONS.h12;
+    const getTimeFormatter = memoize((precision: 'hour' | 'minute') =>
+        createDateFormatter(precision === 'hour' ? hourOptions : { ...hourOptions, minute: '2-digit' })
+    );
     const getDecimalFormatter = memoize(
         (decimalCount: number) =>
             new Intl.NumberFormat(formatLocale, {
@@ -71,12 +75,17 @@ export function createFormatters({ formatLocale, uses24HourClock }: ResolvedLoca
     const formatInteger = memoize((value: number) => getDecimalFormatter(0).format(value));
     const formatAverage = memoize((value: number) => getDecimalFormatter(1).format(value));
 
+    function formatTwoDigits(value: number): string {
+        return formatInteger(value).padStart(2, formatInteger(0));
+    }
+
     function formatDate(date: IsoDate, style: DateStyle): string {
         return getDateFormatter(style).format(Date.parse(date));
     }
 
     return {
         formatInteger,
+        formatTwoDigits,
         formatAverage,
         formatDate,
         formatShortAverage: value => (Number.isInteger(value) ? formatInteger(value) : formatAverage(value)),
@@ -94,7 +103,8 @@ export function createFormatters({ formatLocale, uses24HourClock }: ResolvedLoca
         formatDayHeading: (date, today) =>
             formatDate(date, getYear(date) === getYear(today) ? 'weekdayDayMonth' : 'full'),
         formatWeekday: (weekdayIndex, style) => formatDate(addDays(REFERENCE_MONDAY, weekdayIndex), style),
-        formatTime: memoize(time => getTimeFormatter(true).format(Date.parse(`${REFERENCE_MONDAY}T${time}:00Z`))),
-        formatHour: time => getTimeFormatter(false).format(Date.parse(`${REFERENCE_MONDAY}T${time}:00Z`)),
+        formatTime: memoize(time => getTimeFormatter('minute').format(Date.parse(`${REFERENCE_MONDAY}T${time}:00Z`))),
+        formatHour: hour =>
+            is24Hour ? formatTwoDigits(hour) : getTimeFormatter('hour').format(Date.UTC(2024, 0, 1, hour)),
     };
 }

@@ -16,6 +16,10 @@ test('Arabic uses the dual', () => {
     expect(buildLocalization('ar').t('counts.days', { count: 2 })).toBe('يومان');
 });
 
+test('Arabic labels are not joined by a dot, which would read as a zero', () => {
+    expect(buildLocalization('ar').joinLabels('١', '٢')).toBe('١، ٢');
+});
+
 test('only the language in use is loaded', () => {
     expect(Object.keys(buildLocalization('fi').i18n.store.data)).toEqual(['fi']);
 });

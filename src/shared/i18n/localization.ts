@@ -8,6 +8,8 @@ import { loadTranslations } from './translations';
 export interface Localization extends ResolvedLocale, Formatters {
     readonly i18n: I18n;
     readonly t: TFunction;
+    /** Joins independent labels. The separator is translated because a middle dot looks like an Arabic zero. */
+    readonly joinLabels: (...labels: string[]) => string;
 }
 
 export function createLocalization(locale: ResolvedLocale): Localization {
@@ -23,5 +25,11 @@ export function createLocalization(locale: ResolvedLocale): Localization {
         interpolation: { escapeValue: false },
     });
     i18n.services.formatter?.add('number', formatters.formatInteger);
-    return { ...locale, ...formatters, i18n, t: i18n.t };
+    return {
+        ...locale,
+        ...formatters,
+        i18n,
+        t: i18n.t,
+        joinLabels: (...labels) => labels.join(i18n.t('common.separator')),
+    };
 }

@@ -48,7 +48,7 @@ export function Button({
             aria-busy={isBusy}
             onPress={onPress}
             className={twMerge(
-                'flex-row items-center justify-center gap-2 rounded-full border px-5 py-2',
+                'flex-row items-center justify-center gap-2 rounded-full border px-3 py-2',
                 SIZE_CLASSES[size],
                 className
             )}
@@ -73,7 +73,7 @@ export function ButtonRow({ children }: PropsWithChildren): ReactNode {
     return (
         <View className="flex-row flex-wrap gap-3">
             {Children.map(children, button => (
-                <View className="min-w-[45%] max-w-full grow">{button}</View>
+                <View className="min-w-[47%] max-w-full grow">{button}</View>
             ))}
         </View>
     );

@@ -5,7 +5,7 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 
 const VARIANTS = {
-    segmented: { group: 'rounded-card bg-card', option: 'grow p-[3px]', pill: 'bg-card px-1.5' },
+    segmented: { group: 'rounded-card bg-card px-[3px]', option: 'grow py-[3px]', pill: 'bg-card px-1' },
     chips: { group: 'gap-x-1.5', option: 'py-1', pill: 'bg-well px-3' },
 };
 

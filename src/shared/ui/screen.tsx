@@ -53,7 +53,7 @@ export function Screen({
                             {title}
                         </Text>
                         {subtitle !== undefined && (
-                            <Text variant="muted" size="sm" align="center">
+                            <Text variant="muted" size="sm" align="center" isCompact>
                                 {subtitle}
                             </Text>
                         )}

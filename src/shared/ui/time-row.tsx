@@ -25,7 +25,7 @@ interface TimePickerProps {
 }
 
 function TimePicker({ value, onChange }: TimePickerProps): ReactNode {
-    const { t, formatTime, formatHour, formatInteger } = useLocalization();
+    const { t, formatTime, formatHour, formatTwoDigits } = useLocalization();
     const closeSheet = useCloseSheet();
     const [time, setTime] = useState(value);
     const minuteOfDay = getMinuteOfDay(time);
@@ -61,7 +61,7 @@ function TimePicker({ value, onChange }: TimePickerProps): ReactNode {
                     values={HOURS}
                     selectedValue={hour}
                     columnCount={6}
-                    getLabel={option => formatHour(getWallTime(option * 60))}
+                    getLabel={formatHour}
                     onSelect={option => setTime(getWallTime(option * 60 + minute))}
                 />
                 <Caption className="px-1.5 pt-1">{t('fields.minute')}</Caption>
@@ -70,7 +70,7 @@ function TimePicker({ value, onChange }: TimePickerProps): ReactNode {
                     values={MINUTES}
                     selectedValue={minute}
                     columnCount={6}
-                    getLabel={option => formatInteger(option).padStart(2, formatInteger(0))}
+                    getLabel={formatTwoDigits}
                     onSelect={option => setTime(getWallTime(hour * 60 + option))}
                 />
             </Card>

@@ -24,11 +24,17 @@ function buildCellPath(columnIndex: number, rowIndex: number): string {
 
 interface MiniMonthProps {
     summary: MonthSummary;
+    textSize: 'xs' | 'sm';
     isDisabled: boolean;
     onPress: () => void;
 }
 
-export function MiniMonth({ summary: { month, days, average }, isDisabled, onPress }: MiniMonthProps): ReactNode {
+export function MiniMonth({
+    summary: { month, days, average },
+    textSize,
+    isDisabled,
+    onPress,
+}: MiniMonthProps): ReactNode {
     const { t, firstWeekdayIndex, isRightToLeft, formatMonth, formatAverage } = useLocalization();
     const { palette } = useTheme();
     const today = useToday();
@@ -48,12 +54,12 @@ export function MiniMonth({ summary: { month, days, average }, isDisabled, onPre
 
     return (
         <Touchable label={label} disabled={isDisabled} onPress={onPress} className="gap-0.5 px-1 py-1">
-            <View className="flex-row flex-wrap justify-between px-0.5">
-                <Caption numberOfLines={1} adjustsFontSizeToFit isCompact className="shrink">
+            <View className="flex-row justify-between">
+                <Caption size={textSize} numberOfLines={1} adjustsFontSizeToFit isCompact className="shrink">
                     {formatMonth(month, 'monthShort')}
                 </Caption>
                 {average !== null && (
-                    <Text size="sm" weight="bold" isCompact>
+                    <Text size={textSize} weight="bold" isCompact>
                         {formatAverage(average)}
                     </Text>
                 )}

@@ -69,6 +69,7 @@ export function YearView({ initialYear, maxMonth, onOpenMonth }: YearViewProps):
                         <View key={monthIndex} className={isTallScreen ? 'w-[33.3%] px-0.5' : 'w-1/4'}>
                             <MiniMonth
                                 summary={summary}
+                                textSize={isTallScreen ? 'sm' : 'xs'}
                                 isDisabled={summary.month > maxMonth}
                                 onPress={() => onOpenMonth(summary.month)}
                             />

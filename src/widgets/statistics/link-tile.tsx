@@ -23,7 +23,7 @@ export function LinkTile({ icon, label, description, isLocked = false, onPress }
             label={label}
             accessibilityHint={isLocked ? t('purchase.required') : description}
             onPress={onPress}
-            className="flex-1 rounded-card bg-card px-2 py-4"
+            className="min-w-[47%] max-w-full grow rounded-card bg-card px-1 py-4"
         >
             <View className="items-center pb-1">
                 <Icon icon={icon} size={26} />

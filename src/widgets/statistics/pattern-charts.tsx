@@ -24,7 +24,7 @@ export function PatternCharts({ days }: { days: readonly DaySummary[] }): ReactN
             <PatternCard title={t('patterns.byTimeOfDay')} pattern={timeBands} groupNames={timeBandNames} />
             <Caption align="center">{t('patterns.greyHint', { minimum: MIN_PATTERN_ENTRY_COUNT })}</Caption>
             <Caption size="xs" align="center" className="-mt-2">
-                {timeBandNames.map(name => name.spoken).join(' · ')}
+                {localization.joinLabels(...timeBandNames.map(name => name.spoken))}
             </Caption>
             {untimedEntryCount > 0 && (
                 <Caption align="center">{t('patterns.untimed', { count: untimedEntryCount })}</Caption>

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { formatPreset } from '@entities/statistics/labels';
 import { PERIOD_PRESETS, resolvePeriod, type Period } from '@entities/statistics/period';
 import { useToday } from '@shared/dates/today-provider';
+import { useLocalization } from '@shared/i18n/localization-provider';
 import { DateRangeRows } from '@shared/ui/calendar/date-row';
 import { ChoiceGroup } from '@shared/ui/choice-group';
 import { RowGroup } from '@shared/ui/row';
@@ -13,14 +14,15 @@ export function PeriodSelector({
     period: Period;
     onChange: (period: Period) => void;
 }): ReactNode {
-    const { t } = useTranslation();
+    const localization = useLocalization();
+    const { t } = localization;
     const today = useToday();
     return (
         <>
             <ChoiceGroup
                 label={t('period.label')}
                 options={[
-                    ...PERIOD_PRESETS.map(value => ({ value, label: t(`period.presets.${value}`) })),
+                    ...PERIOD_PRESETS.map(value => ({ value, label: formatPreset(value, localization) })),
                     { value: 'custom', label: t('period.custom') },
                 ]}
                 selectedValue={typeof period === 'string' ? period : 'custom'}

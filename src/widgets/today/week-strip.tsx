@@ -13,6 +13,8 @@ import { Icon } from '@shared/ui/icon';
 import { Text } from '@shared/ui/text';
 import { Touchable } from '@shared/ui/touchable';
 
+const MAX_SHORT_NAME_LENGTH = 4;
+
 interface WeekStripProps {
     onOpenDay: (date: IsoDate) => void;
     onAddEntry: (date: IsoDate) => void;
@@ -23,6 +25,8 @@ export function WeekStrip({ onOpenDay, onAddEntry }: WeekStripProps): ReactNode 
     const today = useToday();
     const range = getTrailingRange(today, 7);
     const daysByDate = indexDaysByDate(getDaySummaries(useSelector(selectLog), range));
+
+    const hasLongNames = localization.formatWeekday(0, 'weekdayShort').length > MAX_SHORT_NAME_LENGTH;
 
     function renderDay(date: IsoDate): ReactNode {
         const day = daysByDate.get(date);
@@ -36,7 +40,7 @@ export function WeekStrip({ onOpenDay, onAddEntry }: WeekStripProps): ReactNode 
             >
                 <Text
                     variant={isToday ? 'ink' : 'muted'}
-                    size="sm"
+                    size={hasLongNames ? 'xs' : 'sm'}
                     weight={isToday ? 'bold' : 'regular'}
                     numberOfLines={1}
                     adjustsFontSizeToFit

@@ -14,7 +14,7 @@ const MAX_SKIPPED_ROW_COUNT = 20;
 const MAX_VALUE_LENGTH = 30;
 
 export function SampleRowsSection({ rows }: { rows: PreviewRows }): ReactNode {
-    const { t, formatDate, formatTime } = useLocalization();
+    const { t, formatDate, formatTime, joinLabels } = useLocalization();
     if (rows.newRows.length === 0) return null;
     return (
         <>
@@ -24,7 +24,7 @@ export function SampleRowsSection({ rows }: { rows: PreviewRows }): ReactNode {
                     <StaticRow key={line}>
                         <EntrySummary
                             rating={rating}
-                            title={`${formatDate(date, 'medium')} · ${formatTime(time)}`}
+                            title={joinLabels(formatDate(date, 'medium'), formatTime(time))}
                             note={note}
                         />
                     </StaticRow>

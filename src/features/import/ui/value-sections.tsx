@@ -87,11 +87,11 @@ export function RatingWordsSection({ loaded: { mapping, preview, setMapping } }:
 }
 
 export function LongNotesSection({ loaded: { mapping, preview, setMapping } }: SectionProps): ReactNode {
-    const { t, formatInteger } = useLocalization();
+    const { t, formatInteger, joinLabels } = useLocalization();
     const lines = preview.rows?.longNoteLines ?? [];
     if (lines.length === 0) return null;
 
-    const listedLines = lines.slice(0, MAX_LISTED_LINE_COUNT).map(formatInteger).join(' · ');
+    const listedLines = joinLabels(...lines.slice(0, MAX_LISTED_LINE_COUNT).map(formatInteger));
     return (
         <ChoiceSection
             label={t('import.longNotes.title', { limit: MAX_NOTE_LENGTH })}

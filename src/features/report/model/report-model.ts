@@ -95,7 +95,7 @@ function buildFigures(statistics: PeriodStatistics, localization: Localization):
 
 /** Null if `options.range` has no entries. */
 export function buildReportModel(log: Log, options: ReportOptions, localization: Localization): ReportModel | null {
-    const { t, formatAverage, formatDate, formatDateRange } = localization;
+    const { t, formatAverage, formatDate, formatDateRange, joinLabels } = localization;
     const statistics = computeStatistics(log, options.range, { includeEarlierDays: options.includeComparison });
     if (statistics === null) return null;
 
@@ -104,7 +104,10 @@ export function buildReportModel(log: Log, options: ReportOptions, localization:
     return {
         statistics,
         periodLabel: formatDateRange(options.range, 'long'),
-        creationLabel: `${t('counts.days', { count: statistics.calendarDayCount })} · ${t('report.created', { date: formatDate(options.today, 'long') })}`,
+        creationLabel: joinLabels(
+            t('counts.days', { count: statistics.calendarDayCount }),
+            t('report.created', { date: formatDate(options.today, 'long') })
+        ),
         summary: buildSummary(statistics, localization),
         figures: buildFigures(statistics, localization),
         levelShares: listLevelShares(statistics, localization),

@@ -54,8 +54,8 @@ function createValueRow(
     return { kind: 'value', label, averageLabel, barRating: average, remark: '', details, notes: [] };
 }
 
-function createGapRow(period: string, { t }: Localization): GapRow {
-    return { kind: 'gap', label: `${period} · ${t('report.noEntries')}` };
+function createGapRow(period: string, { t, joinLabels }: Localization): GapRow {
+    return { kind: 'gap', label: joinLabels(period, t('report.noEntries')) };
 }
 
 export function buildPatternTables(statistics: PeriodStatistics, localization: Localization): ReportTable[] {

@@ -15,7 +15,7 @@ const LOGO_HTML: SafeHtml = { markup: renderLogoSvg(22, PALETTES.light.ink) };
 
 function renderDetailPages(model: ReportModel, title: string, localization: Localization): SafeHtml[] {
     const { pageHeight, contentWidth, noteWidth } = computePageLayout(localization.paperSize);
-    const reportLine = `${localization.t('report.heading')} · ${model.periodLabel}`;
+    const reportLine = localization.joinLabels(localization.t('report.heading'), model.periodLabel);
     const headerHeight = wrapText(`${reportLine}\n${title}`, contentWidth).length * LINE_HEIGHT;
     const bodyHeight = pageHeight - PAGE_MARGIN - headerHeight - FOOTER_HEIGHT;
     return paginateTables(model.detailTables, bodyHeight, noteWidth).map(

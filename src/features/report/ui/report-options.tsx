@@ -6,9 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectSettings } from '@entities/settings/settings-slice';
 import { useUpdateSettings } from '@entities/settings/use-update-settings';
+import { formatPreset } from '@entities/statistics/labels';
 import { PERIOD_PRESETS, resolvePeriod } from '@entities/statistics/period';
 import { addDays, type DateRange, type IsoDate } from '@shared/dates/calendar';
 import { useToday } from '@shared/dates/today-provider';
+import { useLocalization } from '@shared/i18n/localization-provider';
 import { DateRangeRows } from '@shared/ui/calendar/date-row';
 import { ChoiceGroup } from '@shared/ui/choice-group';
 import { Icon } from '@shared/ui/icon';
@@ -23,7 +25,8 @@ function getRangeSince({ end }: DateRange, today: IsoDate): DateRange {
 }
 
 function QuickRanges({ draft: { range, setRange } }: { draft: ReportDraft }): ReactNode {
-    const { t } = useTranslation();
+    const localization = useLocalization();
+    const { t } = localization;
     const today = useToday();
     // Fixed at mount, so that printing does not change the choice before the same report is shared.
     const [lastReportRange] = useState(useSelector(selectSettings).lastReportRange);
@@ -33,7 +36,7 @@ function QuickRanges({ draft: { range, setRange } }: { draft: ReportDraft }): Re
             : []),
         ...PERIOD_PRESETS.map(preset => ({
             value: preset,
-            label: t(`period.presets.${preset}`),
+            label: formatPreset(preset, localization),
             range: resolvePeriod(preset, today),
         })),
     ];
