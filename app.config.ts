@@ -40,7 +40,7 @@ const config: ExpoConfig = {
     plugins: [
         // Mods run in reverse order, so the first plugin sees what all the others have added.
         './plugins/with-push-removed.ts',
-        './plugins/with-storage-size.ts',
+        './plugins/with-android-storage.ts',
         './plugins/with-android-widget.ts',
         ['expo-localization', { supportsRTL: true, supportedLocales: LANGUAGE_TAGS }],
         ['expo-local-authentication', { faceIDPermission: englishStrings.ios.NSFaceIDUsageDescription }],

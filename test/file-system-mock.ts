@@ -1,7 +1,7 @@
 // An in-memory expo-file-system. Like the real one, it throws on creating an existing or deleting a missing item.
 
 export const storedItems = new Map();
-export const Paths = { cache: 'file:///cache' };
+export const Paths = { cache: 'file:///cache', document: { parentDirectory: 'file:///home' } };
 
 class FileSystemItem {
     constructor(...parts) {

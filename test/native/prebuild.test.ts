@@ -60,6 +60,17 @@ test('AsyncStorage keeps its default exclusion from iOS backups', () => {
     assert.doesNotMatch(readOutput('ios/Tenmark/Info.plist'), /RCTAsyncStorageExcludeFromBackup/);
 });
 
+test('Android uses the storage backend that never deletes the database', () => {
+    assert.match(readOutput('android/gradle.properties'), /^AsyncStorage_useNextStorage=true$/m);
+});
+
+test('the KSP version for that backend matches the Kotlin version of React Native', () => {
+    const [, kotlinVersion] = readOutput('node_modules/react-native/gradle/libs.versions.toml').match(
+        /^kotlin = "(.+)"/m
+    );
+    assert.ok(readOutput('android/gradle.properties').includes(`AsyncStorage_next_kspVersion=${kotlinVersion}-`));
+});
+
 test('the Android storage limit is raised', () => {
     assert.match(readOutput('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=1024$/m);
 });
@@ -99,6 +110,7 @@ test('the Face ID text exists in every language', () => {
 
 for (const [platform, className] of [
     ['apple', 'StoreBillingModule'],
+    ['apple', 'SystemSheetsModule'],
     ['android', 'app.tenmark.billing.StoreBillingModule'],
     ['android', 'app.tenmark.widget.AndroidWidgetModule'],
 ]) {

@@ -1,7 +1,7 @@
 export type Unsubscribe = () => void;
 
 /** The subset of AsyncStorage that the app uses. `multiSet` need not be atomic. */
-export interface KeyValueStorage {
+interface KeyValueStorage {
     getAllKeys(): Promise<readonly string[]>;
     getItem(key: string): Promise<string | null>;
     multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;

@@ -40,10 +40,10 @@ test('a file is shared with its media type', async () => {
     expect(shareAsync).toHaveBeenCalledWith('file:///a.pdf', { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
 });
 
-test.each(['Exports', 'Print', 'DocumentPicker'])(
+test.each(['cache/Exports', 'cache/Print', 'cache/DocumentPicker', 'home/tmp/app.tenmark-Inbox'])(
     'removeTemporaryFiles empties %s and nothing else',
     async directory => {
-        storedItems.set(`file:///cache/${directory}/a.csv`, {}).set('file:///cache/font.ttf', {});
+        storedItems.set(`file:///${directory}/a.csv`, {}).set('file:///cache/font.ttf', {});
         await fileService.removeTemporaryFiles();
         expect(listFileUris()).toEqual(['file:///cache/font.ttf']);
     }

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import type { FileService } from '../types';
 import { prepareOutputFile, removeTemporaryDirectories } from './temporary-files';
 
@@ -16,7 +17,8 @@ const SHARING_OPTIONS = {
 export const fileService: FileService = {
     async pickFile() {
         // With the type text/csv, Android's picker disables many CSV files.
-        const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+        // iOS already returns a private copy, and a second one would leave the first behind.
+        const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: Platform.OS === 'android' });
         if (result.canceled) return null;
         const [{ uri, name }] = result.assets;
         return { uri, name, byteCount: new File(uri).size };

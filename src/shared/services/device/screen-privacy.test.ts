@@ -9,16 +9,19 @@ jest.mock('expo-screen-capture', () => ({
     enableAppSwitcherProtectionAsync: () => mockRecordCall('enableBlur'),
     disableAppSwitcherProtectionAsync: () => mockRecordCall('disableBlur'),
 }));
+jest.mock('@modules/system-sheets', () => ({
+    requireSystemSheets: () => ({ setDismissOnBackground: isEnabled => mockRecordCall(`dismissSheets=${isEnabled}`) }),
+}));
 
-// The blur functions throw on Android.
+// The iOS functions throw on Android.
 test.each([
-    ['ios', true, 'enableBlur'],
-    ['ios', false, 'disableBlur'],
-    ['android', true, 'preventCapture'],
-    ['android', false, 'allowCapture'],
-])('on %s, isEnabled=%s calls only %s', async (platform, isEnabled, expectedCall) => {
+    ['ios', true, ['enableBlur', 'dismissSheets=true']],
+    ['ios', false, ['disableBlur', 'dismissSheets=false']],
+    ['android', true, ['preventCapture']],
+    ['android', false, ['allowCapture']],
+])('on %s, isEnabled=%s calls only %j', async (platform, isEnabled, expectedCalls) => {
     mockRecordCall.mockClear();
     jest.replaceProperty(Platform, 'OS', platform);
     await screenPrivacyService.setProtectionEnabled(isEnabled);
-    expect(mockRecordCall.mock.calls).toEqual([[expectedCall]]);
+    expect(mockRecordCall.mock.calls.flat()).toEqual(expectedCalls);
 });

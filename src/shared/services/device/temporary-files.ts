@@ -1,8 +1,11 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { APP_IDENTIFIER } from '../../app-identity';
 
 const OUTPUT_DIRECTORY = 'Exports';
 // expo-print and expo-document-picker write to the other two.
 const TEMPORARY_DIRECTORIES = [OUTPUT_DIRECTORY, 'Print', 'DocumentPicker'];
+const IOS_PICKER_DIRECTORY = `tmp/${APP_IDENTIFIER}-Inbox`;
 // A share target can read its file well after the share sheet has closed.
 const MAX_FILE_AGE_MS = 60 * 60 * 1000;
 
@@ -18,8 +21,7 @@ export function prepareOutputFile(name: string): File {
 }
 
 export function removeTemporaryDirectories(): void {
-    for (const name of TEMPORARY_DIRECTORIES) {
-        const directory = new Directory(Paths.cache, name);
-        if (directory.exists) directory.delete();
-    }
+    const directories = TEMPORARY_DIRECTORIES.map(name => new Directory(Paths.cache, name));
+    if (Platform.OS === 'ios') directories.push(new Directory(Paths.document.parentDirectory, IOS_PICKER_DIRECTORY));
+    directories.filter(directory => directory.exists).forEach(directory => directory.delete());
 }
