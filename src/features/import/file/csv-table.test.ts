@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { formatEntry, listAllEntries } from '@test/factories';
 import { importCsv, previewCsv } from '@test/import-helpers';
 import { LANGUAGE_TAGS } from '@shared/i18n/languages';
@@ -10,6 +10,9 @@ test.each([
     ['reordered, padded and capitalized columns', ' Note , RATING,Date \n"a, b", 7 , 2025-02-03\n,4,2025-02-14'],
     ['padding before a quoted cell', 'date, rating, note\n2025-02-03, 7, "a, b"\n2025-02-14, 4, ""'],
     ['an unquoted note with the delimiter', 'date,rating,note\n2025-02-03,7,a, b\n2025-02-14,4,,,'],
+    ['an unquoted note before other columns', 'date,note,rating\n2025-02-03,a, b,7\n2025-02-14,,4'],
+    ['a surplus cell after the note', 'date,rating,note\n2025-02-03,7,"a, b",extra\n2025-02-14,4,,extra'],
+    ['data above the header', '2025-02-03,7,"a, b"\ndate,rating,note\n2025-02-14,4,'],
     ['extra columns and short rows', 'id,date,rating,note,sleep\n1,2025-02-03,7,"a, b",8\n2,2025-02-14,4'],
     ['tabs', 'date\trating\tnote\n2025-02-03\t7\ta, b\n2025-02-14\t4\t'],
     ['semicolons and decimal commas', 'date;rating;note\n03.02.2025;6,5;a, b\n14.02.2025;4,0;'],

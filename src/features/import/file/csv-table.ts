@@ -9,8 +9,10 @@ import { ImportError } from './import-error';
 
 export interface CsvTable {
     readonly delimiter: string;
-    /** One name per column. All are empty if the file has no header. */
+    /** If the file has no header, one empty name per column. */
     readonly header: readonly string[];
+    /** Exceeds the header's length if some rows have surplus cells. */
+    readonly columnCount: number;
     readonly rows: readonly CsvRow[];
 }
 
@@ -23,6 +25,10 @@ function countFilledCells({ cells }: CsvRow): number {
 
 function isNumeric(cell: string): boolean {
     return /^\d+([.,]\d+)?$/.test(cell.trim());
+}
+
+export function looksLikeData(cells: readonly string[]): boolean {
+    return cells.some(isNumeric) && containsDate(cells.slice(0, MAX_COLUMN_COUNT));
 }
 
 /** Skips title rows. `header` is undefined if the data starts without one. */
@@ -53,11 +59,13 @@ export function* readCsvTable(bytes: Uint8Array): IncrementalTask<CsvTable> {
     const delimiter = detectDelimiter(text);
     const allRows = yield* parseRows(text, delimiter, MAX_CSV_ROWS + MAX_PREAMBLE_ROW_COUNT);
     const { header, dataIndex } = locateData(allRows);
-    const rows = allRows.slice(dataIndex);
+    // Data above the header, as in two joined files, is validated like any other row instead of being dropped.
+    const rows = allRows.filter((row, index) => index >= dataIndex || looksLikeData(row.cells));
     if (rows.length === 0) throw new ImportError('empty');
     if (rows.length > MAX_CSV_ROWS) throw new ImportError('tooManyRows');
-    if (header) return { delimiter, header: header.cells.map(cell => cell.trim()), rows };
 
-    const columnCount = rows.reduce((count, row) => Math.max(count, row.cells.length), 0);
-    return { delimiter, header: new Array<string>(Math.min(columnCount, MAX_COLUMN_COUNT)).fill(''), rows };
+    const maxCellCount = rows.reduce((count, row) => Math.max(count, row.cells.length), header?.cells.length ?? 0);
+    const columnCount = Math.min(maxCellCount, MAX_COLUMN_COUNT);
+    const names = header?.cells.map(cell => cell.trim()) ?? new Array<string>(columnCount).fill('');
+    return { delimiter, header: names, columnCount, rows };
 }

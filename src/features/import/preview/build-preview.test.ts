@@ -96,6 +96,46 @@ test.each([
     expect(readCell('rating', cell)).toBe(expected);
 });
 
+test.each([
+    '2025. 2. 13. 오후 8:30',
+    '2025/02/13 下午 8:30',
+    '2025年2月13日(木) 午後8:30',
+    '13.02.2025 ÖS 8:30',
+    '2025-02-13 PM 8:30',
+    '2025/02/13 8:30:12 PM GMT+1',
+    '2025/02/13 8:30:12 PM EST',
+    '2025-02-13 20:30 GMT+5:30',
+    '13.2.2025 klo 20.30',
+    '13 Feb 2025, Thu 20:30',
+])('the timestamp "%s" is 2025-02-13 20:30', cell => {
+    expect(previewCsv(`date;rating\n${cell};5`).rows.newRows).toMatchObject([{ date: '2025-02-13', time: '20:30' }]);
+});
+
+test.each([
+    ['2025-02-13 evening 8:30', 'invalidTime'],
+    ['Jan 5 10am', 'invalidDate'],
+])('the timestamp "%s" is skipped as %s instead of being misread', (cell, expectedReason) => {
+    expect(readCell('date', cell)).toBe(expectedReason);
+});
+
+test('slashed dates with two-digit years can be read year first', () => {
+    expect(previewCsv('date,rating\n26/01/05,5', { dateOrder: 'yearFirst' }).rows.newRows[0].date).toBe('2026-01-05');
+});
+
+test('one split rating makes a row without surplus cells suspect too', () => {
+    const { skippedRows } = previewCsv('date,rating,note\n2025-02-03,6,5\n2025-02-04,7,5,ok').rows;
+    expect(skippedRows.map(row => row.value)).toEqual(['6,5', '7,5']);
+});
+
+test('a surplus cell is named as a column that is not imported', () => {
+    expect(previewCsv('date,rating\n2025-02-03,6,new medication').unusedColumnIndexes).toEqual([2]);
+});
+
+test('rows between two stray quotes are pointed out', () => {
+    const { rows } = previewCsv('date,rating,note\n2025-02-03,6,"tired\n2025-02-04,4,new TV 55"');
+    expect(rows.embeddedRowsLine).toBe(2);
+});
+
 test('a wall time that the process time zone skipped is kept', () => {
     expect(previewCsv('date,rating\n2025-09-07 00:30,5').rows.newRows).toMatchObject([
         { date: '2025-09-07', time: '00:30' },

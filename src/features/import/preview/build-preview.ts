@@ -2,7 +2,7 @@ import type { Log } from '@entities/entry/log';
 import type { DateRange, IsoDate } from '@shared/dates/calendar';
 import { scaleProgress, type IncrementalTask } from '@shared/lib/incremental-task';
 import type { CsvRow } from '../file/csv-rows';
-import type { CsvTable } from '../file/csv-table';
+import { looksLikeData, type CsvTable } from '../file/csv-table';
 import { normalizeHeader } from '../mapping/header-words';
 import type { ImportMapping } from '../mapping/import-mapping';
 import type { DateOrder } from '../values/date-parser';
@@ -11,6 +11,7 @@ import { findDuplicates, type Duplicates } from './duplicates';
 import type { ImportRow, SkippedRow } from './import-row';
 import { analyzeRatingColumn, type RatingWord } from './rating-column';
 import { readRows } from './read-rows';
+import { listUnusedColumns, rejoinSplitNotes } from './surplus-cells';
 
 /** Every data row of the file is in exactly one of the four row collections. */
 export interface PreviewRows {
@@ -20,6 +21,8 @@ export interface PreviewRows {
     /** Rows of a preset's other categories, such as symptoms. They count as skipped. */
     readonly otherCategoryLines: readonly number[];
     readonly longNoteLines: readonly number[];
+    /** The first new row whose note may have absorbed other rows between two stray quotes. */
+    readonly embeddedRowsLine: number | null;
     readonly dateRange: DateRange | null;
 }
 
@@ -30,11 +33,19 @@ export interface ImportPreview {
     readonly dateOrder: DateOrder | null;
     readonly ratingWords: readonly RatingWord[];
     readonly offersFiveLevels: boolean;
+    readonly unusedColumnIndexes: readonly number[];
     /** Null until the columns and the date order are known. */
     readonly rows: PreviewRows | null;
 }
 
-const EMPTY_PREVIEW = { dateExample: null, dateOrder: null, ratingWords: [], offersFiveLevels: false, rows: null };
+const EMPTY_PREVIEW = {
+    dateExample: null,
+    dateOrder: null,
+    ratingWords: [],
+    offersFiveLevels: false,
+    unusedColumnIndexes: [],
+    rows: null,
+};
 
 function separateMoodRows(
     rows: readonly CsvRow[],
@@ -55,12 +66,20 @@ function findDateRange(rows: readonly ImportRow[]): DateRange | null {
     return range;
 }
 
+function hasEmbeddedRow({ note }: ImportRow, delimiter: string): boolean {
+    if (!note?.includes('\n')) return false;
+    return note
+        .split('\n')
+        .slice(1)
+        .some(line => looksLikeData(line.split(delimiter)));
+}
+
 export function countSkippedRows({ skippedRows, otherCategoryLines }: PreviewRows): number {
     return skippedRows.length + otherCategoryLines.length;
 }
 
 export function* buildPreview(
-    table: CsvTable,
+    fileTable: CsvTable,
     mapping: ImportMapping,
     log: Log,
     today: IsoDate
@@ -69,6 +88,7 @@ export function* buildPreview(
     if (dateIndex === null) return { ...EMPTY_PREVIEW, openQuestion: 'dateColumn' };
     if (ratingIndex === null) return { ...EMPTY_PREVIEW, openQuestion: 'ratingColumn' };
 
+    const table = rejoinSplitNotes(fileTable, mapping.columns.note);
     const [moodRows, otherRows] = separateMoodRows(table.rows, mapping);
     const dateColumn = yield* scaleProgress(analyzeDateColumn(moodRows, dateIndex), 0, 0.4);
     const { words, fitsFiveLevels } = analyzeRatingColumn(moodRows, ratingIndex);
@@ -78,7 +98,8 @@ export function* buildPreview(
         dateOrder,
         ratingWords: words,
         // A column named `rating` is on the 1–10 scale by definition.
-        offersFiveLevels: fitsFiveLevels && normalizeHeader(table.header[ratingIndex]) !== 'rating',
+        offersFiveLevels: fitsFiveLevels && normalizeHeader(table.header[ratingIndex] ?? '') !== 'rating',
+        unusedColumnIndexes: listUnusedColumns(table, mapping.columns),
     };
     if (dateOrder === null) return { ...choices, rows: null, openQuestion: 'dateOrder' };
 
@@ -89,12 +110,14 @@ export function* buildPreview(
         0.7
     );
     const duplicates = yield* scaleProgress(findDuplicates(validRows, log), 0.7, 1);
+    const newRows = validRows.filter(row => !duplicates.has(row));
     const rows = {
-        newRows: validRows.filter(row => !duplicates.has(row)),
+        newRows,
         duplicates,
         skippedRows,
         otherCategoryLines: otherRows.map(row => row.line),
         longNoteLines,
+        embeddedRowsLine: newRows.find(row => hasEmbeddedRow(row, table.delimiter))?.line ?? null,
         dateRange: findDateRange(validRows),
     };
 

@@ -1,7 +1,8 @@
 import type { IsoDate } from '@shared/dates/calendar';
 import { visitIncrementally, type IncrementalTask } from '@shared/lib/incremental-task';
 import type { CsvRow } from '../file/csv-rows';
-import { DATE_ORDERS, readDate, splitTimestamp, type DateOrder, type DateReading } from '../values/date-parser';
+import { DATE_ORDERS, readDate, type DateOrder, type DateReading } from '../values/date-parser';
+import { splitTimestamp } from '../values/timestamp';
 
 interface OrderDependentDate {
     readonly text: string;
@@ -23,7 +24,11 @@ function isAmbiguous({ readings }: OrderDependentDate, orders: readonly DateOrde
 }
 
 function detectDateOrder(dates: readonly OrderDependentDate[]): DateOrder | null {
-    const validOrders = DATE_ORDERS.filter(order => dates.every(({ readings }) => order in readings));
+    // A leading two-digit year is plausible only in the dashed ISO style. Otherwise it is offered but not assumed.
+    const hasDashes = dates.some(({ text }) => text.includes('-'));
+    const validOrders = DATE_ORDERS.filter(
+        order => (hasDashes || order !== 'yearFirst') && dates.every(({ readings }) => order in readings)
+    );
     // DD.MM.YYYY is a specified format, so a dotted file is never taken as month first without asking.
     if (dates.every(({ text }) => /\d\.\s*\d+\./.test(text)))
         return validOrders.includes('dayFirst') ? 'dayFirst' : null;

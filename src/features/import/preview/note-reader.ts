@@ -1,5 +1,4 @@
 import { unescapeFormula } from '@entities/entry/csv-format';
-import type { CsvTable } from '../file/csv-table';
 import type { ImportMapping } from '../mapping/import-mapping';
 
 const HTML_ENTITIES: Readonly<Record<string, string>> = {
@@ -18,24 +17,14 @@ function convertHtmlToText(html: string): string {
         .replace(/&#?\w+;/g, entity => HTML_ENTITIES[entity] ?? entity);
 }
 
-export function createNoteReader(
-    { header, delimiter }: CsvTable,
-    { columns, preset }: ImportMapping
-): (cells: readonly string[]) => string | null {
-    function readCell(cells: readonly string[], columnIndex: number): string {
-        // Cells beyond the last column are the rest of an unquoted note that contains the delimiter.
-        const hasOverflow = cells.length > header.length && columnIndex === header.length - 1;
-        const cell = hasOverflow
-            ? cells.slice(columnIndex, cells.findLastIndex(text => text.trim() !== '') + 1).join(delimiter)
-            : cells[columnIndex];
-        if (!cell) return '';
-        return (preset?.hasHtmlNotes ? convertHtmlToText(cell) : cell).trim();
-    }
+function readTextCell(cell: string | undefined, isHtml: boolean | undefined): string {
+    if (!cell) return '';
+    return (isHtml ? convertHtmlToText(cell) : cell).trim();
+}
 
-    return cells => {
-        const title = columns.noteTitle === null ? '' : readCell(cells, columns.noteTitle);
-        const body = columns.note === null ? '' : readCell(cells, columns.note);
-        const note = title !== '' && body !== '' ? `${title}\n${body}` : title + body;
-        return note === '' ? null : unescapeFormula(note);
-    };
+export function readNote(cells: readonly string[], { columns, preset }: ImportMapping): string | null {
+    const title = columns.noteTitle === null ? '' : readTextCell(cells[columns.noteTitle], preset?.hasHtmlNotes);
+    const body = columns.note === null ? '' : readTextCell(cells[columns.note], preset?.hasHtmlNotes);
+    const note = title !== '' && body !== '' ? `${title}\n${body}` : title + body;
+    return note === '' ? null : unescapeFormula(note);
 }

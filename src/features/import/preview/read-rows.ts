@@ -9,7 +9,8 @@ import type { DateOrder } from '../values/date-parser';
 import type { DateColumn } from './date-column';
 import { createDateReader, createRatingReader, createTimeReader } from './field-readers';
 import type { ImportRow, RowError, SkippedRow } from './import-row';
-import { createNoteReader } from './note-reader';
+import { readNote } from './note-reader';
+import { createSplitRatingFinder } from './surplus-cells';
 
 interface RowContext {
     readonly mapping: ImportMapping;
@@ -32,32 +33,27 @@ function getTimeCell(cells: readonly string[], columns: Columns): string {
     return `${timeCell}:${cells[columns.minute] ?? ''}`;
 }
 
-/** An unquoted `6,5` in a comma-separated file yields one cell too many, and 6 would be the wrong rating. */
-function hasSplitRating(cells: readonly string[], table: CsvTable, ratingIndex: number): boolean {
-    if (cells.length <= table.header.length || table.delimiter !== ',') return false;
-    return /^\s*\d+,\d+\s*$/.test(`${cells[ratingIndex]},${cells[ratingIndex + 1]}`);
-}
-
 export function* readRows(table: CsvTable, context: RowContext): IncrementalTask<ValidatedRows> {
     const { mapping, dateColumn, ratingIndex } = context;
     const readDate = createDateReader(dateColumn, context.dateOrder, context.today);
     const readTime = createTimeReader();
     const readRating = createRatingReader(mapping, context.hasWordTable);
-    const readNote = createNoteReader(table, mapping);
+    const findSplitRating = createSplitRatingFinder(table, ratingIndex);
     const result: ValidatedRows = { validRows: [], skippedRows: [], longNoteLines: [] };
 
-    function readRow({ line, cells }: CsvRow, rowIndex: number): ImportRow | RowError {
+    function readRow(csvRow: CsvRow, rowIndex: number): ImportRow | RowError {
+        const { line, cells } = csvRow;
         const dateCell = dateColumn.cells[rowIndex];
         const date = readDate(dateCell[0]);
         if (typeof date === 'object') return date;
-        if (hasSplitRating(cells, table, ratingIndex))
-            return { reason: 'splitRating', value: `${cells[ratingIndex]},${cells[ratingIndex + 1]}` };
+        const splitRating = findSplitRating(csvRow);
+        if (splitRating !== null) return { reason: 'splitRating', value: splitRating };
         const rating = readRating(cells[ratingIndex] ?? '');
         if (typeof rating === 'object') return rating;
         const time = readTime(getTimeCell(cells, mapping.columns) || dateCell[1]);
         if (typeof time === 'object') return time;
 
-        const note = readNote(cells);
+        const note = readNote(cells, mapping);
         if (note === null || !isNoteTooLong(note)) return { line, date, time, rating, note };
         result.longNoteLines.push(line);
         if (mapping.longNotePolicy !== 'shorten') return { reason: 'longNote', value: '' };

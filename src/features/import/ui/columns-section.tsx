@@ -5,6 +5,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Type from 'lucide-react-native/icons/type';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { listIntegers } from '@shared/lib/collections';
 import { abbreviateText } from '@shared/lib/text';
 import { Caption } from '@shared/ui/caption';
 import { RowGroup } from '@shared/ui/row';
@@ -31,19 +32,20 @@ function findSampleValue({ rows }: CsvTable, columnIndex: number): string {
     return abbreviateText(values.find(Boolean) ?? '', MAX_LABEL_LENGTH);
 }
 
-export function ColumnsSection({ loaded: { table, mapping, setMapping } }: { loaded: LoadedImport }): ReactNode {
+export function ColumnsSection({
+    loaded: { table, mapping, preview, setMapping },
+}: {
+    loaded: LoadedImport;
+}): ReactNode {
     const { t } = useTranslation();
     const { preset, columns } = mapping;
-    const options = table.header.map((name, index) => ({
+    const options = listIntegers(table.columnCount).map(index => ({
         value: index,
-        label: abbreviateText(name, MAX_LABEL_LENGTH) || t('import.column', { position: index + 1 }),
+        label:
+            abbreviateText(table.header[index] ?? '', MAX_LABEL_LENGTH) || t('import.column', { position: index + 1 }),
         description: findSampleValue(table, index),
     }));
-    const unusedNames = options
-        .filter(
-            ({ value, description }) => !Object.values(columns).includes(value) && (table.header[value] || description)
-        )
-        .map(option => option.label);
+    const unusedNames = preview.unusedColumnIndexes.map(index => options[index].label);
     const visibleRoles = ROLES.filter(({ role, usage }) => usage !== 'preset' || preset?.columns[role]);
 
     return (

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useLocalization } from '@shared/i18n/localization-provider';
 import { Caption } from '@shared/ui/caption';
 import { Card } from '@shared/ui/card';
+import { ErrorText } from '@shared/ui/error-text';
 import { Figure, FigureRow } from '@shared/ui/figure';
 import { Icon } from '@shared/ui/icon';
 import { Text } from '@shared/ui/text';
@@ -40,6 +41,9 @@ export function CountsCard({ fileName, rows }: { fileName: string; rows: Preview
                         value={formatInteger(countSkippedRows(rows))}
                     />
                 </FigureRow>
+            )}
+            {rows && rows.embeddedRowsLine !== null && (
+                <ErrorText message={t('import.embeddedRows', { line: rows.embeddedRowsLine })} />
             )}
         </Card>
     );

@@ -3,6 +3,7 @@ import { foldText } from '@shared/lib/text';
 import { cleanValue } from './clean-value';
 import { findMonthNumber } from './month-names';
 import { reformatText } from './reformat';
+import { splitTimestamp } from './timestamp';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -21,7 +22,7 @@ const NUMERIC_FORMATS: readonly DateFormat[] = [
     { shape: /^\d{4}[-./ 年년]+\d\d?[-./ 月월]+\d\d?$/, pattern: 'yyyy M d' },
     { shape: /^(19|20)\d{6}$/, pattern: 'yyyyMMdd' },
     { shape: /^\d\d?[-./ ]+\d\d?[-./ ]+\d{4}$/, pattern: { dayFirst: 'd M yyyy', monthFirst: 'M d yyyy' } },
-    { shape: /^\d\d-\d\d-\d\d$/, pattern: { dayFirst: 'd M yy', monthFirst: 'M d yy', yearFirst: 'yy M d' } },
+    { shape: /^\d\d[-./]\d\d?[-./]\d\d$/, pattern: { dayFirst: 'd M yy', monthFirst: 'M d yy', yearFirst: 'yy M d' } },
     { shape: /^\d\d?[-./ ]+\d\d?[-./ ]+\d\d$/, pattern: { dayFirst: 'd M yy', monthFirst: 'M d yy' } },
 ];
 
@@ -34,15 +35,6 @@ const MONTH_NAME_FORMATS = [
 
 // A date cell that lost its format, from 1982 to 2064.
 const SPREADSHEET_SERIAL = /^[345]\d{4}$/;
-const TIME_SUFFIX = /(?:T|[\s,]+(?:at |um )?)(\d\d?:\d.*)$/;
-
-/** Separates the time from a date cell that holds a timestamp. */
-export function splitTimestamp(cell: string): [dateText: string, timeText: string] {
-    if (!cell.includes(':')) return [cell, ''];
-    const text = cleanValue(cell);
-    const match = TIME_SUFFIX.exec(text);
-    return match ? [text.slice(0, match.index), match[1]] : [text, ''];
-}
 
 function parseDate(numbers: string, pattern: string): IsoDate | null {
     return reformatText(numbers, pattern, 'yyyy-MM-dd');
