@@ -18,6 +18,7 @@ const ESM_PACKAGES = [
     'react-redux',
     'standard-navigation',
     'uuid',
+    'xlsx',
 ];
 
 module.exports = {

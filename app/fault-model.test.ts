@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getVisibleEntries, suppressErrorLogs } from '@test/database-helpers';
 import { CLOCK, formatEntry } from '@test/factories';
 import { MemoryStorage } from '@test/memory-storage';

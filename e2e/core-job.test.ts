@@ -47,7 +47,9 @@ test('ratings entered by hand give the same values in Statistics, the CSV, the X
 
     await app.openReport();
     const text = await readPdfText((await app.shareReport()).bytes);
-    expect(text).toContain('Logged on 3 of 7 days. The average was 5.5. The trend is improving: +3.75 a week');
+    expect(text).toContain(
+        'Logged on 3 of 7 days. The average was 5.5. The trend is improving: the trend line changes by +3.75'
+    );
     expect(text).toContain('Tue, 24 Nov 2026 8.0 1 25 Nov 2026 · No entries Thu, 26 Nov 2026 5.5 2 (4–7)');
 });
 

@@ -47,6 +47,20 @@ test('Delete takes effect after a confirmation', async ({ app, page }) => {
     await expect(app.getText('No check-in yet today')).toBeVisible();
 });
 
+test('the second tap of a double tap does not confirm the deletion', async ({ app, page }) => {
+    // Holds the timer that ends the double tap interval, so that the test does not depend on machine speed.
+    await page.evaluate(() => {
+        const startTimer = window.setTimeout;
+        window.setTimeout = (callback, delayMs) => (delayMs >= 400 ? 0 : startTimer(callback, delayMs));
+    });
+    await app.pressButton('Delete');
+    await page.locator('[role=dialog] :focus').waitFor();
+    await app.getControl('button', 'Delete').click({ force: true });
+
+    await app.openApp();
+    await expect(app.getElement('entry-row')).toHaveCount(1);
+});
+
 test('unsaved changes can be kept when leaving', async ({ app }) => {
     await app.chooseOption('9');
     await app.pressButton('Back');

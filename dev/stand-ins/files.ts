@@ -1,7 +1,5 @@
 import type { FileService, PickedFile } from '@shared/services/types';
 
-import { PDF_ENDPOINT_PATH } from '../server/pdf-endpoint-path';
-
 const blobsByUri = new Map<string, Blob>();
 
 export function storeBlob(blob: Blob): string {
@@ -10,7 +8,7 @@ export function storeBlob(blob: Blob): string {
     return uri;
 }
 
-export function getBlob(uri: string): Blob {
+function getBlob(uri: string): Blob {
     const blob = blobsByUri.get(uri);
     if (!blob) throw new Error(`No file with uri=${uri}`);
     return blob;
@@ -39,15 +37,8 @@ export const fileStandIn: FileService = {
     readFile: async ({ uri }) => new Uint8Array(await getBlob(uri).arrayBuffer()),
     removeFile: async ({ uri }) => removeBlob(uri),
     writeFile: async (name, format, bytes) => ({ uri: storeBlob(new Blob([bytes])), name, format }),
-    async shareFile({ uri, name, format }) {
-        const href = format === 'pdf' ? storeBlob(await convertToPdf(getBlob(uri))) : uri;
-        Object.assign(document.createElement('a'), { href, download: name }).click();
+    async shareFile({ uri, name }) {
+        Object.assign(document.createElement('a'), { href: uri, download: name }).click();
     },
     removeTemporaryFiles: async () => [...blobsByUri.keys()].forEach(removeBlob),
 };
-
-async function convertToPdf(html: Blob): Promise<Blob> {
-    const response = await fetch(PDF_ENDPOINT_PATH, { method: 'POST', body: await html.text() });
-    if (!response.ok) throw new Error(`PDF endpoint returned status=${response.status}: ${await response.text()}`);
-    return response.blob();
-}

@@ -1,17 +1,20 @@
-import type { PrintService } from '@shared/services/types';
-import { getBlob, storeBlob } from './files';
+import type { PrintService, TemporaryFile } from '@shared/services/types';
+import { PDF_ENDPOINT_PATH } from '../server/pdf-endpoint-path';
+import { storeBlob } from './files';
 
-/** The "PDF" holds the report's HTML. The file stand-in converts it when it is shared. */
+// A page cannot open the print dialog on a PDF in every browser, so Print uses the HTML that the PDF was made from.
+const htmlByFile = new WeakMap<TemporaryFile, string>();
+
 export const printStandIn: PrintService = {
     async createPdf(name, html) {
-        return { uri: storeBlob(new Blob([html], { type: 'text/html' })), name, format: 'pdf' };
+        const response = await fetch(PDF_ENDPOINT_PATH, { method: 'POST', body: html });
+        if (!response.ok) throw new Error(`PDF endpoint returned status=${response.status}: ${await response.text()}`);
+        const file: TemporaryFile = { uri: storeBlob(await response.blob()), name, format: 'pdf' };
+        htmlByFile.set(file, html);
+        return file;
     },
-    async printPdf({ uri, name }) {
-        const frame = Object.assign(document.createElement('iframe'), {
-            title: name,
-            hidden: true,
-            srcdoc: await getBlob(uri).text(),
-        });
+    async printPdf(file) {
+        const frame = Object.assign(document.createElement('iframe'), { hidden: true, srcdoc: htmlByFile.get(file) });
         await new Promise(resolve => {
             frame.onload = resolve;
             document.body.append(frame);

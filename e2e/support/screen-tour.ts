@@ -56,7 +56,7 @@ async function visitStatisticsScreens(app: AppDriver, visitScreen: VisitScreen):
     const { common, patterns, period, report } = app.strings;
     await app.openTab('statistics');
     await visitScreen('statistics');
-    await app.chooseOption(period.presets.quarter);
+    await app.chooseOption(period.presets.year);
     await app.pressButton(patterns.title);
     await visitScreen('patterns');
     await app.pressButton(common.back);

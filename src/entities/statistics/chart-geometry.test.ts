@@ -32,6 +32,11 @@ test('a day with different ratings shows their range', () => {
     expect(getPath([[1, 9], 5], 'ranges')).toBe('M8.0 98.0L8.0 18.0');
 });
 
+test('few logged days in a long period keep full-size dots', () => {
+    const { strokes } = computeGeometry([5, ...new Array(363).fill(null), 5]);
+    expect(strokes.at(-1)).toMatchObject({ id: 'dots-5', width: 7 });
+});
+
 test('the line over ten years has one point per month', () => {
     expect(getPath(new Array(3653).fill(5), 'line').match(/[ML]/g)).toHaveLength(120);
 });

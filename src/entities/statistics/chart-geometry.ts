@@ -105,8 +105,9 @@ export function computeChartGeometry(statistics: PeriodStatistics, options: Char
     const firstDayNumber = getDayNumber(range.start);
     const plotWidth = width - 2 * INSET;
     const daySpacing = plotWidth / Math.max(1, calendarDayCount - 1);
-    const dotSize = clampValue(daySpacing * 0.8, 2.5, 7);
-    const hasConnectors = daySpacing >= MIN_CONNECTOR_SPACING;
+    const widthPerDot = plotWidth / days.length;
+    const dotSize = clampValue(widthPerDot * 0.7, 2.5, 7);
+    const hasConnectors = widthPerDot >= MIN_CONNECTOR_SPACING;
 
     const mirrorX = (x: number): number => (isRightToLeft ? width - x : x);
     const getOffset = (dayIndex: number): number => INSET + dayIndex * daySpacing;
@@ -120,7 +121,7 @@ export function computeChartGeometry(statistics: PeriodStatistics, options: Char
     const buildDotsPath = (dotDays: readonly DaySummary[]): string =>
         dotDays.map(day => buildDotPath(getDayPoint(day))).join('');
 
-    const distinctDays = daySpacing >= MIN_DISTINCT_DAY_SPACING ? days : [];
+    const distinctDays = widthPerDot >= MIN_DISTINCT_DAY_SPACING ? days : [];
     const rangeDays = distinctDays.filter(day => day.minimum < day.maximum);
     const connectedDays = hasConnectors ? days : [];
     const gridPath = GRID_RATINGS.map(rating => `M0 ${getY(rating).toFixed(1)}H${width}`).join('');
@@ -152,7 +153,7 @@ export function computeChartGeometry(statistics: PeriodStatistics, options: Char
             id: 'ranges',
             path: rangePath,
             color: palette.faint,
-            width: clampValue(daySpacing * 0.6, 1, 5),
+            width: clampValue(widthPerDot * 0.55, 1, 5),
             opacity: 0.35,
         },
         { id: 'connectors', path: connectorPath, color: palette.faint, width: 0.8 },

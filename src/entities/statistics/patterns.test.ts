@@ -49,6 +49,10 @@ test('low Mondays are reported without making another weekday look better', () =
     expect(computeForEntries(entries).weekdays).toMatchObject({ worse: 'monday', better: null });
 });
 
+test('a single week is too little to compare weekdays', () => {
+    expect(computeForEntries(buildDays(7, date => buildEntry(date, 5))).weekdays.isComparable).toBe(false);
+});
+
 test('a high and a low weekday are both reported', () => {
     const entries = buildDays(70, (date, index) => buildEntry(date, [2, 5, 5, 5, 5, 5, 8][index % 7] + (index % 2)));
     expect(computeForEntries(entries).weekdays).toMatchObject({ worse: 'monday', better: 'sunday' });

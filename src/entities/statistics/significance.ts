@@ -9,6 +9,8 @@ export interface SampleGroup<Key> {
 }
 
 export interface Outliers<Key> {
+    /** False if fewer than two groups have enough samples. */
+    readonly isComparable: boolean;
     readonly better: Key | null;
     readonly worse: Key | null;
 }
@@ -74,7 +76,7 @@ export function findOutliers<Key>(sampleGroups: readonly SampleGroup<Key>[]): Ou
         .filter(group => group.samples.length >= MIN_SAMPLE_COUNT)
         .map(computeMoments)
         .sort((first, second) => first.average - second.average);
-    if (groups.length < 2) return { better: null, worse: null };
+    if (groups.length < 2) return { isComparable: false, better: null, worse: null };
 
     const lowest = groups[0];
     const highest = groups[groups.length - 1];
@@ -87,5 +89,9 @@ export function findOutliers<Key>(sampleGroups: readonly SampleGroup<Key>[]): Ou
         if (lowMargin > highMargin) highMargin = computeSignificanceMargin(highest, middleGroups, 1);
         else lowMargin = computeSignificanceMargin(lowest, middleGroups, -1);
     }
-    return { better: highMargin > 0 ? highest.key : null, worse: lowMargin > 0 ? lowest.key : null };
+    return {
+        isComparable: true,
+        better: highMargin > 0 ? highest.key : null,
+        worse: lowMargin > 0 ? lowest.key : null,
+    };
 }

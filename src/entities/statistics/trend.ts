@@ -1,7 +1,7 @@
 import { roundQuotient } from '@shared/lib/rounding';
 import { getAverageTenths, type DaySummary } from './day-summary';
 
-export type TrendDirection = 'improving' | 'stable' | 'declining';
+type TrendDirection = 'improving' | 'stable' | 'declining';
 
 export interface Trend {
     readonly direction: TrendDirection;

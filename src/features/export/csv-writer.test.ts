@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildEntry, formatEntry, listAllEntries } from '@test/factories';
 import { importCsv } from '@test/import-helpers';
 import { readFixture } from '@test/read-fixture';

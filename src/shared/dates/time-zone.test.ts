@@ -5,6 +5,7 @@ test.each([
     ['America/Los_Angeles', '2026-11-26T15:30:15-08:00'],
     ['Pacific/Auckland', '2026-11-27T12:30:15+13:00'],
     ['Asia/Kathmandu', '2026-11-27T05:15:15+05:45'],
+    ['GMT+08:00', '2026-11-27T07:30:15+08:00'],
     ['America/St_Johns', '2026-11-26T20:00:15-03:30'],
 ])('an instant in %s is %s', (timeZone, expected) => {
     expect(getTimestampAt(Date.parse('2026-11-26T23:30:15.900Z'), timeZone)).toBe(expected);

@@ -1,11 +1,13 @@
 import { memoize } from '../lib/memoize';
 import { getDayNumber, MS_PER_DAY, type IsoDate, type WallTime } from './calendar';
-import { getWallTime } from './wall-time';
+import { getMinuteOfDay, getWallTime } from './wall-time';
 
 /** `YYYY-MM-DDTHH:MM:SS±HH:MM`: a wall clock and the UTC offset that applied to it. */
 export type ZonedTimestamp = string;
 
 export const MS_PER_MINUTE = 60_000;
+// Some Android devices report such an id, and Intl rejects it.
+const FIXED_OFFSET_ZONE = /^GMT([+-])(\d\d:\d\d)$/;
 
 const getZoneFormatter = memoize(
     (timeZone: string) =>
@@ -22,6 +24,9 @@ const getZoneFormatter = memoize(
 
 // Hermes caches the system zone per process, so offsets come from Intl with an explicit `timeZone`.
 function getOffsetMinutes(epochMs: number, timeZone: string): number {
+    const fixedOffset = FIXED_OFFSET_ZONE.exec(timeZone);
+    if (fixedOffset) return (fixedOffset[1] === '-' ? -1 : 1) * getMinuteOfDay(fixedOffset[2]);
+
     const [month, day, year, hour, minute] = getZoneFormatter(timeZone).format(epochMs).split(/\D+/).map(Number);
     // Some engines format midnight as hour 24.
     const wallClockMs = Date.UTC(year, month - 1, day, hour % 24, minute);

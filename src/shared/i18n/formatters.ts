@@ -54,7 +54,8 @@ const REFERENCE_MONDAY: IsoDate = '2024-01-01';
 export function createFormatters({ formatLocale, uses24HourClock }: ResolvedLocale): Formatters {
     // Dates and wall times are formatted as UTC, so the device's time zone cannot shift them.
     function createDateFormatter(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
-        return new Intl.DateTimeFormat(formatLocale, { ...options, calendar: 'gregory', timeZone: 'UTC' });
+        // Hermes on iOS ignores the `calendar` option but honors the locale extension.
+        return new Intl.DateTimeFormat(`${formatLocale}-u-ca-gregory`, { ...options, timeZone: 'UTC' });
     }
 
     const getDateFormatter = memoize((style: DateStyle) => createDateFormatter(DATE_STYLES[style]));

@@ -5,8 +5,8 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 
 const VARIANTS = {
-    segmented: { group: 'rounded-card bg-card px-[3px]', option: 'grow py-[3px]', pill: 'bg-card px-1' },
-    chips: { group: 'gap-x-1.5', option: 'py-1', pill: 'bg-well px-3' },
+    segmented: { group: 'rounded-card bg-card px-[3px]', option: 'grow', pill: 'bg-card px-1' },
+    chips: { group: 'gap-x-1.5', option: 'grow-0', pill: 'bg-well px-3' },
 };
 
 export interface Option<Value> {
@@ -43,11 +43,11 @@ export function ChoiceGroup<Value extends string>({
                         label={option.label}
                         aria-checked={isSelected}
                         onPress={() => onSelect(option.value)}
-                        className={twMerge('min-h-11 min-w-11 max-w-full', classNames.option)}
+                        className={twMerge('min-w-11 max-w-full justify-center py-[3px]', classNames.option)}
                     >
                         <View
                             className={twMerge(
-                                'grow justify-center rounded-full py-1',
+                                'min-h-[38px] justify-center rounded-full py-1',
                                 classNames.pill,
                                 isSelected && 'bg-ink'
                             )}

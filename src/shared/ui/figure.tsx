@@ -13,7 +13,7 @@ interface FigureProps {
 
 export function Figure({ label, value, detail, testID }: FigureProps): ReactNode {
     return (
-        <View accessible className="max-w-full grow">
+        <View accessible className="max-w-full">
             <Caption align="center">{label}</Caption>
             <Text testID={testID} size="xl" weight="bold" align="center">
                 {value}
@@ -25,5 +25,5 @@ export function Figure({ label, value, detail, testID }: FigureProps): ReactNode
 
 /** Wraps when the figures do not fit. Nest rows to keep figures together in pairs. */
 export function FigureRow({ children }: PropsWithChildren): ReactNode {
-    return <View className="max-w-full grow flex-row flex-wrap gap-x-2 gap-y-3">{children}</View>;
+    return <View className="max-w-full grow flex-row flex-wrap justify-around gap-x-2 gap-y-3">{children}</View>;
 }

@@ -5,7 +5,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle } from 'react-native-reanimated';
@@ -19,6 +19,7 @@ import { SHEET_HOST_NAME, useSheetRegistry } from './sheet-host';
 
 const ANIMATION_CONFIG = { duration: 200, easing: Easing.out(Easing.cubic) };
 const TOP_MARGIN = 24;
+const DOUBLE_TAP_MS = 400;
 
 /** For a sheet's content. The returned function slides the sheet out and then calls its `onClose`. */
 export function useCloseSheet(): () => void {
@@ -38,6 +39,16 @@ function SheetBackdrop({ animatedIndex, style }: BottomSheetBackdropProps): Reac
 
 function SheetBackground(): ReactNode {
     return <View className="absolute h-full w-full rounded-t-card bg-page" />;
+}
+
+/** Absorbs the second tap of a double tap, which could otherwise confirm a deletion. */
+function DoubleTapGuard(): ReactNode {
+    const [isActive, setIsActive] = useState(true);
+    useEffect(() => {
+        const timer = setTimeout(() => setIsActive(false), DOUBLE_TAP_MS);
+        return () => clearTimeout(timer);
+    }, []);
+    return isActive && <View collapsable={false} className="absolute h-full w-full" />;
 }
 
 function SheetCloseButton(): ReactNode {
@@ -105,6 +116,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
                     </View>
                 </BottomSheetScrollView>
             </BottomSheet>
+            <DoubleTapGuard />
         </Portal>
     );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { Dimensions, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { getLanguageInfo } from '../i18n/languages';
 import { useLocalization } from '../i18n/localization-provider';
@@ -38,6 +38,12 @@ interface TextProps extends NativeTextProps {
     isUserContent?: boolean;
 }
 
+// Not maxFontSizeMultiplier, which on Android limits the font size but not the line height.
+function getCompactStyle(size: TextSize): TextStyle {
+    const scale = Math.min(Dimensions.get('window').fontScale, COMPACT_MAX_FONT_SCALE);
+    return { fontSize: TEXT_SIZES[size].fontSize * scale, lineHeight: TEXT_SIZES[size].lineHeight * scale };
+}
+
 export function useFontStyle(weight: FontWeight): TextStyle {
     const { language } = useLocalization();
     const { fontFamily, systemWeight } = FONT_WEIGHTS[weight];
@@ -57,12 +63,12 @@ export function Text({
 }: TextProps): ReactNode {
     const appDirection = useLocalization().isRightToLeft ? 'rtl' : 'ltr';
     const fontStyle = useFontStyle(weight);
-    const compactStyle = isCompact && { ...TEXT_SIZES[size] };
+    const compactStyle = isCompact && getCompactStyle(size);
     return (
         <NativeText
             className={twMerge(VARIANT_CLASSES[variant], SIZE_CLASSES[size], ALIGN_CLASSES[align], className)}
             style={[fontStyle, { writingDirection: isUserContent ? 'auto' : appDirection }, compactStyle, style]}
-            maxFontSizeMultiplier={isCompact ? COMPACT_MAX_FONT_SCALE : undefined}
+            allowFontScaling={!isCompact}
             {...textProps}
         />
     );

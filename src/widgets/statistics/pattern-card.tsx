@@ -91,14 +91,13 @@ interface PatternCardProps {
 export function PatternCard({ title, pattern, groupNames }: PatternCardProps): ReactNode {
     const localization = useLocalization();
     const hasLongNames = groupNames.some(({ short }) => short.length > ROW_CHARACTER_COUNT / groupNames.length);
+    const fallbackKey = pattern.isComparable ? 'patterns.noDifference' : 'statistics.notEnough';
     const sentences = describePattern(pattern, localization);
     return (
         <Card>
             <View>
                 <Heading>{title}</Heading>
-                <Caption>
-                    {sentences.length > 0 ? sentences.join(' ') : localization.t('patterns.noDifference')}
-                </Caption>
+                <Caption>{sentences.length > 0 ? sentences.join(' ') : localization.t(fallbackKey)}</Caption>
             </View>
             <View className="-mx-2 gap-1">
                 <View className="flex-row">

@@ -54,7 +54,8 @@ export function ChartPlot({
             <View
                 accessible
                 collapsable={false}
-                role="slider"
+                // role="slider" does not set the adjustable trait on iOS.
+                accessibilityRole="adjustable"
                 aria-label={t('chart.title')}
                 aria-valuemin={0}
                 aria-valuemax={dayCount - 1}

@@ -24,8 +24,8 @@ test('an empty period has no report', () => {
 test('the summary states the scale, the coverage, the average and the trend', () => {
     expect(buildModel([4, null, 6]).summary).toBe(
         'Self-rated wellbeing, from 1 (very bad) to 10 (very good). Logged on <b>2 of 3 days</b>. ' +
-            'The average was <b>5.0</b>. The trend is <b>improving</b>: +7.00 a week, +2.0 from the first to the ' +
-            'last logged day. This trend rests on few days.'
+            'The average was <b>5.0</b>. The trend is <b>improving</b>: the trend line changes by +7.00 a week, ' +
+            '+2.0 over the logged days. This trend rests on few days.'
     );
 });
 

@@ -1,6 +1,6 @@
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useSelector } from 'react-redux';
 import { useAccessGate } from '@entities/access/access-gate';
 import { selectSettings } from '@entities/settings/settings-slice';
@@ -12,6 +12,7 @@ import { useAsyncAction } from '@shared/lib/use-async-action';
 import { useServices } from '@shared/services/services-context';
 import { Button, ButtonRow } from '@shared/ui/button';
 import { Caption } from '@shared/ui/caption';
+import { useIsInert } from '@shared/ui/inert-view';
 import { useToast } from '@shared/ui/toast';
 import { renderReport } from '../pdf/render-report';
 import type { ReportDraft } from './use-report-draft';
@@ -28,13 +29,21 @@ export function ReportActions({ draft: { model, range, title } }: { draft: Repor
     const showToast = useToast();
     const [lastDestination, setLastDestination] = useState<Destination>('share');
 
+    // A PDF is discarded if the options change, the app locks or the screen closes while it is being created.
+    const isInert = useIsInert();
+    const controllerRef = useRef<AbortController>(null);
+    useEffect(() => () => controllerRef.current?.abort(), [model, title, isInert]);
+
     const [sendReport, isBusy] = useAsyncAction(
         async (destination: Destination) => {
             if (model === null) return;
+            controllerRef.current = new AbortController();
+            const { signal } = controllerRef.current;
             setLastDestination(destination);
             await waitForPaint();
             const html = renderReport(model, title.trim(), localization);
             const file = await printing.createPdf(buildFileName(range, 'pdf'), html, paperSize);
+            if (signal.aborted) return;
             await (destination === 'print' ? printing.printPdf(file) : files.shareFile(file));
             updateSettings({ lastReportRange: range });
         },

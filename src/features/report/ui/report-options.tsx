@@ -8,7 +8,7 @@ import { selectSettings } from '@entities/settings/settings-slice';
 import { useUpdateSettings } from '@entities/settings/use-update-settings';
 import { formatPreset } from '@entities/statistics/labels';
 import { PERIOD_PRESETS, resolvePeriod } from '@entities/statistics/period';
-import { addDays, type DateRange, type IsoDate } from '@shared/dates/calendar';
+import type { DateRange, IsoDate } from '@shared/dates/calendar';
 import { useToday } from '@shared/dates/today-provider';
 import { useLocalization } from '@shared/i18n/localization-provider';
 import { DateRangeRows } from '@shared/ui/calendar/date-row';
@@ -20,8 +20,9 @@ import type { ReportDraft } from './use-report-draft';
 
 const MAX_TITLE_LENGTH = 80;
 
+/** Repeats the last report's final day, because entries can have been added to it after that report. */
 function getRangeSince({ end }: DateRange, today: IsoDate): DateRange {
-    return { start: end < today ? addDays(end, 1) : today, end: today };
+    return { start: end < today ? end : today, end: today };
 }
 
 function QuickRanges({ draft: { range, setRange } }: { draft: ReportDraft }): ReactNode {
