@@ -2,8 +2,8 @@ import * as v from 'valibot';
 import type { StorageService } from '@shared/services/types';
 import type { Entry } from '../entry/entry';
 import { decodeValidEntries } from '../entry/entry-codec';
-import { createLog } from '../entry/log';
-import { readRevision } from './load-state';
+import { countEntries, createLog } from '../entry/log';
+import { loadState, readRevision } from './load-state';
 import { INITIAL_STATE, type RootState } from './root-state';
 import { StateWriter } from './state-writer';
 import {
@@ -78,7 +78,12 @@ export async function recoverState(storage: StorageService): Promise<RecoveredSt
 }
 
 /** Makes the recovered state current. The old head and all records that are not intact stay in storage. */
-export async function saveRecoveredState(storage: StorageService, recovered: RecoveredState): Promise<void> {
+export async function saveRecoveredState(storage: StorageService, earlierAttempt: RecoveredState): Promise<void> {
+    // A read error can have passed since `earlierAttempt`, and readable entries must not be quarantined.
+    if (await loadState(storage).catch(() => null)) return;
+    const latestAttempt = await recoverState(storage);
+    const isImproved = countEntries(latestAttempt.state.log) > countEntries(earlierAttempt.state.log);
+    const recovered = isImproved ? latestAttempt : earlierAttempt;
     const headText = await storage.getItem(HEAD_KEY);
     if (headText !== null) {
         await storage.setItem(getRecordKey('quarantine', await computeChecksum(storage, headText)), headText);

@@ -71,6 +71,13 @@ test.each([0, 1, 2, 3, 4])('a retry after a read error at operation %d shows the
     expect(getVisibleEntries(await openDatabase(storage))).toEqual(entries);
 });
 
+test('continuing after a read error has passed keeps the whole log', async () => {
+    const { storage, database } = await openCorrupted('a chunk read error');
+    storage.clearFaults();
+    await database.recovery.saveReadableState();
+    expect(await readStoredEntries(storage)).toEqual(entries);
+});
+
 test('unreadable settings enable the lock', async () => {
     const { database } = await openCorrupted('a corrupt index');
     expect(database.store.getState().settings.lockEnabled).toBe(true);
