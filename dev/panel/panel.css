@@ -94,3 +94,8 @@
         border-radius: 50%;
     }
 }
+
+/* Tailwind's compiled reset gives empty fields a low-contrast grey. */
+.dev-phone :placeholder-shown {
+    color: var(--muted);
+}

@@ -145,6 +145,7 @@ export function computeChartGeometry(statistics: PeriodStatistics, options: Char
             path: buildDotsPath(ratingDays),
             color: getRatingColors(rating).fill,
             width: dotSize,
+            opacity: getLineKind(statistics) === 'monthlyAverage' ? 0.5 : 1,
         })),
     ];
     const strokes = [

@@ -26,10 +26,7 @@ export function TextField({ label, className, ...inputProps }: TextFieldProps): 
             importantForAutofill="no"
             keyboardAppearance={colorScheme}
             placeholderTextColor={palette.muted}
-            className={twMerge(
-                'min-h-11 rounded-lg px-3 py-2 text-base text-ink web:placeholder:text-muted',
-                className
-            )}
+            className={twMerge('min-h-11 rounded-lg px-3 py-2 text-base text-ink', className)}
             // Unlike Text, TextInput does not mirror its alignment.
             style={[fontStyle, { textAlign: isRightToLeft ? 'right' : 'auto' }]}
             {...inputProps}

@@ -18,14 +18,14 @@ export function PreviewTableHeader({ table }: { table: ReportTable }): ReactNode
         <View className="gap-1 pt-4">
             <Heading size="base">{table.title}</Heading>
             <View className="flex-row items-end gap-1 border-b border-ink pb-1">
-                <Caption size="xs" className={LABEL_COLUMN}>
+                <Caption size="xs" isCompact className={LABEL_COLUMN}>
                     {table.labelColumn}
                 </Caption>
-                <Caption size="xs" className={AVERAGE_COLUMN}>
+                <Caption size="xs" isCompact className={AVERAGE_COLUMN}>
                     {t('figures.average')}
                 </Caption>
                 {table.detailColumns.map(column => (
-                    <Caption key={column} size="xs" align="end" className={DETAIL_COLUMN}>
+                    <Caption key={column} size="xs" align="end" isCompact className={DETAIL_COLUMN}>
                         {column}
                     </Caption>
                 ))}

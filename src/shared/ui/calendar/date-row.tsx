@@ -1,6 +1,7 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { getIsoMonth, type DateRange, type IsoDate } from '../../dates/calendar';
 import { useToday } from '../../dates/today-provider';
@@ -54,7 +55,12 @@ function DatePicker({ value, onChange }: DatePickerProps): ReactNode {
         );
     }
 
-    return <CalendarCard month={month} maxMonth={getIsoMonth(today)} onChangeMonth={setMonth} renderDay={renderDay} />;
+    // The height of six weeks, so that the arrows do not move when the month changes.
+    return (
+        <View className="min-h-[372px]">
+            <CalendarCard month={month} maxMonth={getIsoMonth(today)} onChangeMonth={setMonth} renderDay={renderDay} />
+        </View>
+    );
 }
 
 /** Picks a date up to today. */
