@@ -59,7 +59,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
                     <FadeInView>
                         <View
                             testID={toast.testID}
-                            className="min-h-12 flex-row items-center gap-2 rounded-card bg-ink px-5 py-3"
+                            className="min-h-12 max-w-full flex-row items-center gap-2 rounded-card bg-ink px-5 py-3"
                         >
                             <Icon icon={VARIANTS[toast.variant].icon} color="page" />
                             <Text variant="page" weight="semibold" className="shrink">

@@ -34,7 +34,7 @@ export function DayCell({ date, dayOfMonthLabel, day, isSelected, onPress }: Day
             aria-pressed={isSelected}
             disabled={isDisabled}
             onPress={onPress}
-            className={twMerge('h-[46px] rounded-lg pt-1', isDisabled ? 'bg-card' : 'bg-page')}
+            className={twMerge('min-h-[46px] rounded-lg pt-0.5', isDisabled ? 'bg-card' : 'bg-page')}
             style={colors && { backgroundColor: colors.fill }}
         >
             <Text

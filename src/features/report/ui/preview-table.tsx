@@ -9,7 +9,7 @@ import { Text } from '@shared/ui/text';
 import type { ReportRow, ReportTable, ValueRow } from '../model/report-tables';
 
 const LABEL_COLUMN = 'flex-[5]';
-const AVERAGE_COLUMN = 'flex-[4]';
+const AVERAGE_COLUMN = 'min-w-[72px] flex-[4]';
 const DETAIL_COLUMN = 'flex-[3]';
 
 export function PreviewTableHeader({ table }: { table: ReportTable }): ReactNode {
@@ -37,7 +37,7 @@ export function PreviewTableHeader({ table }: { table: ReportTable }): ReactNode
 function AverageBar({ row: { barRating, remark } }: { row: ValueRow }): ReactNode {
     if (barRating === null) {
         return (
-            <Caption size="xs" className="shrink">
+            <Caption size="xs" isCompact className="shrink">
                 {remark}
             </Caption>
         );
@@ -60,17 +60,17 @@ export function PreviewTableRow({ row }: { row: ReportRow }): ReactNode {
     return (
         <View accessible className="gap-1 border-b border-line py-1.5">
             <View className="flex-row items-center gap-1">
-                <Text size="sm" className={LABEL_COLUMN}>
+                <Text size="sm" isCompact className={LABEL_COLUMN}>
                     {row.label}
                 </Text>
                 <View className={`${AVERAGE_COLUMN} flex-row flex-wrap items-center`}>
-                    <Text size="sm" weight="bold" className="min-w-8 pe-1">
+                    <Text size="sm" weight="bold" isCompact className="min-w-8 pe-1">
                         {row.averageLabel}
                     </Text>
                     <AverageBar row={row} />
                 </View>
                 {row.details.map((detail, index) => (
-                    <Text key={index} size="sm" align="end" className={DETAIL_COLUMN}>
+                    <Text key={index} size="sm" align="end" isCompact className={DETAIL_COLUMN}>
                         {detail}
                     </Text>
                 ))}
