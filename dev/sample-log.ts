@@ -1,3 +1,4 @@
+import { alea } from 'seedrandom';
 import { v4 as createUuid } from 'uuid';
 import { createEntry, MAX_RATING, MIN_RATING, type Entry } from '@entities/entry/entry';
 import { addDays, getWeekdayIndex, type IsoDate } from '@shared/dates/calendar';
@@ -5,7 +6,6 @@ import type { ClockReading } from '@shared/dates/clock';
 import { createTimestamp, getTimestampAt, getTimestampDate, getTimestampTime } from '@shared/dates/time-zone';
 import { getMinuteOfDay, getWallTime } from '@shared/dates/wall-time';
 import { listIntegers } from '@shared/lib/collections';
-import { createRandom } from './random';
 
 const MAX_DAY_COUNT = 3650;
 const ENTRIES_PER_DAY = 1.5;
@@ -33,7 +33,7 @@ export function generateSampleEntries(
     { epochMs, timeZone }: ClockReading,
     seed: number = 7
 ): Entry[] {
-    const nextRandom = createRandom(seed);
+    const nextRandom = alea(String(seed));
     const now = getTimestampAt(epochMs, timeZone);
     const today = getTimestampDate(now);
     const dayCount = Math.min(MAX_DAY_COUNT, Math.ceil(entryCount / ENTRIES_PER_DAY));

@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { buildEntry, buildLocalization, CLOCK, TODAY } from '@test/factories';
 import { buildReportModel } from '@features/report/model/report-model';
 import { computePageLayout } from '@features/report/pdf/page-layout';
@@ -9,6 +9,7 @@ import { LANGUAGE_TAGS } from '@shared/i18n/languages';
 import { listIntegers } from '@shared/lib/collections';
 import { generateSampleEntries } from '../dev/sample-log';
 import { printHtmlToPdf } from '../dev/server/chromium';
+import { test } from './support/fixtures';
 import { readPdfPages } from './support/read-pdf';
 
 const TITLE = 'Follow-up visit';

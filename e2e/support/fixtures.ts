@@ -7,23 +7,29 @@ import { AppDriver } from './app-driver';
 /** Wide enough for the dev panel. */
 export const DESKTOP_VIEWPORT = { width: 1100, height: 900 };
 
-/** Starts each test on TODAY at 19:30, and fails it on any page error or request to another origin. */
+/** Fails a test on any page error or request to another origin. */
+async function watchForViolations({ page, context, baseURL }, runTest) {
+    const violations = [];
+    page.on('pageerror', error => violations.push(error.stack));
+    page.on('websocket', socket => violations.push(socket.url()));
+    await context.route(
+        url => url.origin !== baseURL,
+        route => {
+            violations.push(route.request().url());
+            return route.abort();
+        }
+    );
+    await runTest();
+    expect(violations).toEqual([]);
+}
+
 export const test = baseTest.extend({
     language: ['en', { option: true }],
-    app: async ({ page, context, baseURL, timezoneId, language }, runTest) => {
-        const violations = [];
-        page.on('pageerror', error => violations.push(error.stack));
-        page.on('websocket', socket => violations.push(socket.url()));
-        await context.route(
-            url => url.origin !== baseURL,
-            route => {
-                violations.push(route.request().url());
-                return route.abort();
-            }
-        );
+    violationWatcher: [watchForViolations, { auto: true }],
+    /** The clock starts on TODAY at 19:30. */
+    app: async ({ page, timezoneId, language }, runTest) => {
         await page.clock.setSystemTime(getEpochMs(TODAY, '19:30', timezoneId));
         await runTest(new AppDriver(page, language));
-        expect(violations).toEqual([]);
     },
 });
 

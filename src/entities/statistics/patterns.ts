@@ -1,4 +1,6 @@
 import { getWeekdayIndex, type WallTime } from '@shared/dates/calendar';
+import { getMinuteOfDay } from '@shared/dates/wall-time';
+import { memoize } from '@shared/lib/memoize';
 import { computeMean } from '@shared/lib/rounding';
 import { DEFAULT_ENTRY_TIME, getEntryTime } from '../entry/entry';
 import type { DaySummary } from './day-summary';
@@ -41,12 +43,9 @@ function createAccumulator(): GroupAccumulator {
     return { sum: 0, count: 0, dailyMeans: [] };
 }
 
-function getTimeBandIndex(time: WallTime): number {
-    const hour = Number(time.slice(0, 2));
-    let bandIndex = 0;
-    while (hour >= TIME_BAND_HOURS[bandIndex + 1]) bandIndex++;
-    return bandIndex;
-}
+const getTimeBandIndex = memoize((time: WallTime) =>
+    TIME_BAND_HOURS.findLastIndex(hour => hour * 60 <= getMinuteOfDay(time))
+);
 
 function buildPattern<Key>(keys: readonly Key[], accumulators: readonly GroupAccumulator[]): Pattern<Key> {
     const groups = accumulators.map(({ sum, count }, index) => ({

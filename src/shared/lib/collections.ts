@@ -1,12 +1,18 @@
 /** Hermes has no `Map.groupBy`. */
 export function groupItems<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
     const groups = new Map<Key, Item[]>();
-    items.forEach(item => {
-        const key = getKey(item);
-        const group = groups.get(key);
-        if (group) group.push(item);
-        else groups.set(key, [item]);
-    });
+    let group: Item[] | undefined;
+    let groupKey: Key | undefined;
+    for (let index = 0; index < items.length; index++) {
+        const key = getKey(items[index]);
+        // Most inputs are sorted, so consecutive items usually share a group.
+        if (group === undefined || key !== groupKey) {
+            groupKey = key;
+            group = groups.get(key) ?? [];
+            if (group.length === 0) groups.set(key, group);
+        }
+        group.push(items[index]);
+    }
     return groups;
 }
 

@@ -9,7 +9,7 @@ interface TaskOptions {
 const TIME_SLICE_MS = 30;
 const ITEMS_PER_STEP = 200;
 
-export function* visitIncrementally<Item>(
+export function* visitItems<Item>(
     items: readonly Item[],
     visitItem: (item: Item, index: number) => void
 ): IncrementalTask<void> {

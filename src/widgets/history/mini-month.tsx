@@ -54,7 +54,7 @@ export function MiniMonth({
 
     return (
         <Touchable label={label} disabled={isDisabled} onPress={onPress} className="gap-0.5 px-1 py-1">
-            <View className="flex-row justify-between">
+            <View className="flex-row flex-wrap justify-between">
                 <Caption size={textSize} numberOfLines={1} adjustsFontSizeToFit isCompact className="shrink">
                     {formatMonth(month, 'monthShort')}
                 </Caption>

@@ -11,7 +11,11 @@ export interface CsvRow {
 const BATCH_ROW_COUNT = 4000;
 
 function countLineBreaks(text: string): number {
-    return text.includes('\n') ? text.split('\n').length - 1 : 0;
+    return text.match(/\n/g)?.length ?? 0;
+}
+
+function hasContent(cell: string): boolean {
+    return cell.trim() !== '';
 }
 
 /** papaparse recognizes a quoted cell only if the quote directly follows the delimiter. */
@@ -53,11 +57,11 @@ export function* parseRows(fileText: string, delimiter: string, maxRowCount: num
         if (openQuoteIndex !== undefined) {
             throw new ImportError('openQuote', line + countLineBreaks(remainingText.slice(0, openQuoteIndex)));
         }
-        batch.data.forEach(cells => {
-            const content = cells.join('');
-            if (content.trim() !== '') rows.push({ line, cells });
-            line += 1 + countLineBreaks(content);
-        });
+        const hasMultiLineCells = countLineBreaks(remainingText.slice(0, batch.meta.cursor - 1)) >= batch.data.length;
+        for (const cells of batch.data) {
+            if (cells.some(hasContent)) rows.push({ line, cells });
+            line += hasMultiLineCells ? 1 + countLineBreaks(cells.join('')) : 1;
+        }
         if (rows.length > maxRowCount) throw new ImportError('tooManyRows');
         cursor += batch.meta.cursor;
         yield cursor / text.length;

@@ -27,7 +27,7 @@ function isNumeric(cell: string): boolean {
     return /^\d+([.,]\d+)?$/.test(cell.trim());
 }
 
-export function looksLikeData(cells: readonly string[]): boolean {
+export function isDataRow(cells: readonly string[]): boolean {
     return cells.some(isNumeric) && containsDate(cells.slice(0, MAX_COLUMN_COUNT));
 }
 
@@ -60,7 +60,10 @@ export function* readCsvTable(bytes: Uint8Array): IncrementalTask<CsvTable> {
     const allRows = yield* parseRows(text, delimiter, MAX_CSV_ROWS + MAX_PREAMBLE_ROW_COUNT);
     const { header, dataIndex } = locateData(allRows);
     // Data above the header, as in two joined files, is validated like any other row instead of being dropped.
-    const rows = allRows.filter((row, index) => index >= dataIndex || looksLikeData(row.cells));
+    const rows = allRows
+        .slice(0, dataIndex)
+        .filter(row => isDataRow(row.cells))
+        .concat(allRows.slice(dataIndex));
     if (rows.length === 0) throw new ImportError('empty');
     if (rows.length > MAX_CSV_ROWS) throw new ImportError('tooManyRows');
 

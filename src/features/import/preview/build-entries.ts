@@ -2,7 +2,7 @@ import { createEntry, type Entry } from '@entities/entry/entry';
 import type { ClockReading } from '@shared/dates/clock';
 import { createTimestamp } from '@shared/dates/time-zone';
 import { createId } from '@shared/lib/ids';
-import { visitIncrementally, type IncrementalTask } from '@shared/lib/incremental-task';
+import { visitItems, type IncrementalTask } from '@shared/lib/incremental-task';
 import type { PreviewRows } from './build-preview';
 
 export const DUPLICATE_POLICIES = ['skip', 'replace'] as const;
@@ -19,7 +19,7 @@ export function* buildEntries(
     { epochMs, timeZone }: ClockReading
 ): IncrementalTask<ImportedEntries> {
     const addedEntries: Entry[] = [];
-    yield* visitIncrementally(newRows, ({ date, time, rating, note }) => {
+    yield* visitItems(newRows, ({ date, time, rating, note }) => {
         const recordedAt = createTimestamp(date, time, timeZone);
         addedEntries.push(
             createEntry({ id: createId(), rating, note, recordedAt, source: 'import', createdAt: epochMs })

@@ -2,7 +2,7 @@ import type { Log } from '@entities/entry/log';
 import type { DateRange, IsoDate } from '@shared/dates/calendar';
 import { scaleProgress, type IncrementalTask } from '@shared/lib/incremental-task';
 import type { CsvRow } from '../file/csv-rows';
-import { looksLikeData, type CsvTable } from '../file/csv-table';
+import { isDataRow, type CsvTable } from '../file/csv-table';
 import { normalizeHeader } from '../mapping/header-words';
 import type { ImportMapping } from '../mapping/import-mapping';
 import type { DateOrder } from '../values/date-parser';
@@ -71,7 +71,7 @@ function hasEmbeddedRow({ note }: ImportRow, delimiter: string): boolean {
     return note
         .split('\n')
         .slice(1)
-        .some(line => looksLikeData(line.split(delimiter)));
+        .some(line => isDataRow(line.split(delimiter)));
 }
 
 export function countSkippedRows({ skippedRows, otherCategoryLines }: PreviewRows): number {
@@ -110,7 +110,7 @@ export function* buildPreview(
         0.7
     );
     const duplicates = yield* scaleProgress(findDuplicates(validRows, log), 0.7, 1);
-    const newRows = validRows.filter(row => !duplicates.has(row));
+    const newRows = duplicates.size === 0 ? validRows : validRows.filter(row => !duplicates.has(row));
     const rows = {
         newRows,
         duplicates,

@@ -1,5 +1,6 @@
 import type { IsoDate } from '@shared/dates/calendar';
-import { visitIncrementally, type IncrementalTask } from '@shared/lib/incremental-task';
+import { visitItems, type IncrementalTask } from '@shared/lib/incremental-task';
+import { memoize } from '@shared/lib/memoize';
 import type { CsvRow } from '../file/csv-rows';
 import { DATE_ORDERS, readDate, type DateOrder, type DateReading } from '../values/date-parser';
 import { splitTimestamp } from '../values/timestamp';
@@ -41,15 +42,17 @@ export function* analyzeDateColumn(rows: readonly CsvRow[], columnIndex: number)
     const readingsByText = new Map<string, DateReading>();
     const orderDependentDates: OrderDependentDate[] = [];
 
-    yield* visitIncrementally(rows, row => {
-        const cell = splitTimestamp(row.cells[columnIndex] ?? '');
-        const text = cell[0];
-        cells.push(cell);
-        if (readingsByText.has(text)) return;
-        const reading = readDate(text);
-        readingsByText.set(text, reading);
-        if (reading !== null && typeof reading === 'object') orderDependentDates.push({ text, readings: reading });
+    const analyzeCell = memoize((cell: string) => {
+        const parts = splitTimestamp(cell);
+        const text = parts[0];
+        if (!readingsByText.has(text)) {
+            const reading = readDate(text);
+            readingsByText.set(text, reading);
+            if (reading !== null && typeof reading === 'object') orderDependentDates.push({ text, readings: reading });
+        }
+        return parts;
     });
+    yield* visitItems(rows, row => cells.push(analyzeCell(row.cells[columnIndex] ?? '')));
 
     return {
         cells,

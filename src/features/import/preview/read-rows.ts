@@ -1,6 +1,6 @@
 import { isNoteTooLong, MAX_NOTE_LENGTH } from '@entities/entry/entry';
 import type { IsoDate } from '@shared/dates/calendar';
-import { visitIncrementally, type IncrementalTask } from '@shared/lib/incremental-task';
+import { visitItems, type IncrementalTask } from '@shared/lib/incremental-task';
 import { truncateCodePoints } from '@shared/lib/text';
 import type { CsvRow } from '../file/csv-rows';
 import type { CsvTable } from '../file/csv-table';
@@ -60,7 +60,7 @@ export function* readRows(table: CsvTable, context: RowContext): IncrementalTask
         return { line, date, time, rating, note: truncateCodePoints(note, MAX_NOTE_LENGTH).trimEnd() };
     }
 
-    yield* visitIncrementally(table.rows, (csvRow, rowIndex) => {
+    yield* visitItems(table.rows, (csvRow, rowIndex) => {
         const row = readRow(csvRow, rowIndex);
         if ('reason' in row) result.skippedRows.push({ line: csvRow.line, reason: row.reason, value: row.value });
         else result.validRows.push(row);

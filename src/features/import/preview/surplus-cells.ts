@@ -25,7 +25,7 @@ export function rejoinSplitNotes(table: CsvTable, noteIndex: number | null): Csv
  * where it may have happened. Once one row has a cell too many, shorter rows are suspect too.
  */
 export function createSplitRatingFinder(
-    { header, delimiter, rows }: CsvTable,
+    { header, columnCount, delimiter, rows }: CsvTable,
     ratingIndex: number
 ): (row: CsvRow) => string | null {
     function findSplitRating({ cells }: CsvRow): string | null {
@@ -34,7 +34,9 @@ export function createSplitRatingFinder(
     }
 
     const hasSplitRating =
-        delimiter === ',' && rows.some(row => row.cells.length > header.length && findSplitRating(row) !== null);
+        delimiter === ',' &&
+        columnCount > header.length &&
+        rows.some(row => row.cells.length > header.length && findSplitRating(row) !== null);
     return hasSplitRating ? findSplitRating : () => null;
 }
 
