@@ -68,7 +68,7 @@ function planChange({ database, model, clock }, step) {
     if (step.type === 'erase') return [() => database.eraseState(), {}];
     if (step.type === 'import') {
         const newRows = step.rows.map(row => ({ ...row, rating: step.rating, note: step.note }));
-        const { addedEntries } = completeTask(buildEntries({ newRows, duplicates: new Map() }, 'skip', clock));
+        const { addedEntries } = completeTask(buildEntries({ newRows, duplicates: [] }, 'skip', clock));
         const added = addedEntries.map(({ id }, index) => [
             id,
             `${newRows[index].date} ${newRows[index].time} ${values}`,

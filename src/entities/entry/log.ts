@@ -58,7 +58,7 @@ export function upsertEntries(log: Log, entries: readonly Entry[]): Log {
     for (const [month, newEntries] of groupItems(entries, entry => getIsoMonth(entry.localDate))) {
         const entriesById = new Map<string, Entry>();
         [...getMonthEntries(log, month), ...newEntries].forEach(entry => entriesById.set(entry.id, entry));
-        nextLog[month] = createBucket([...entriesById.values()]);
+        nextLog[month] = createBucket([...entriesById.values()], log[month]);
     }
     return nextLog;
 }
@@ -67,7 +67,7 @@ export function removeEntry(log: Log, { id, localDate }: EntryReference): Log {
     const month = getIsoMonth(localDate);
     const remainingEntries = getMonthEntries(log, month).filter(entry => entry.id !== id);
     const nextLog = { ...log };
-    if (remainingEntries.length > 0) nextLog[month] = createBucket(remainingEntries);
+    if (remainingEntries.length > 0) nextLog[month] = createBucket(remainingEntries, log[month]);
     else delete nextLog[month];
     return nextLog;
 }

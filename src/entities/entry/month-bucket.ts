@@ -40,13 +40,23 @@ function joinIntoChunks(lines: readonly string[]): string[] {
     return [...chunks, lines.slice(startIndex).join('\n')];
 }
 
+/** Reuses the lines of entries that kept their index, which after a check-in is all of them. */
+function encodeEntries(entries: readonly Entry[], previousBucket: MonthBucket | undefined): string[] {
+    if (!previousBucket) return entries.map(encodeEntry);
+    const previousEntries = getBucketEntries(previousBucket);
+    const previousLines = previousBucket.chunks.join('\n').split('\n');
+    return entries.map((entry, index) =>
+        entry === previousEntries[index] ? previousLines[index] : encodeEntry(entry)
+    );
+}
+
 /** `entries` must not be empty. */
-export function createBucket(entries: readonly Entry[]): MonthBucket {
+export function createBucket(entries: readonly Entry[], previousBucket: MonthBucket | undefined): MonthBucket {
     const sortedEntries = [...entries].sort(compareByWallClock);
     const bucket = {
         entryCount: entries.length,
         latestCreatedAt: entries.reduce((latest, entry) => Math.max(latest, entry.createdAt), 0),
-        chunks: joinIntoChunks(sortedEntries.map(encodeEntry)),
+        chunks: joinIntoChunks(encodeEntries(sortedEntries, previousBucket)),
     };
     decodedEntries.set(bucket, sortedEntries);
     return bucket;

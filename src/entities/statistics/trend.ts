@@ -44,11 +44,12 @@ export function computeTrend(days: readonly DaySummary[]): Trend | null {
     const denominator = days.length * sumXX - sumX * sumX;
     const daySpan = days[days.length - 1].dayNumber - days[0].dayNumber;
     const direction = classifySlope(7 * numerator, denominator);
+    const fittedChange = roundQuotient(daySpan * numerator, denominator) / 10;
     return {
         direction,
         slopePerWeek: roundQuotient(70 * numerator, denominator) / 100,
-        fittedChange: roundQuotient(daySpan * numerator, denominator) / 10,
-        isSlowChange: direction === 'stable' && Math.abs(daySpan * numerator) >= 10 * denominator,
+        fittedChange,
+        isSlowChange: direction === 'stable' && Math.abs(fittedChange) >= 1,
         hasFewDays: days.length < MIN_RELIABLE_DAY_COUNT,
     };
 }

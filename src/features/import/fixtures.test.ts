@@ -35,7 +35,7 @@ describe.each(acceptedCases)('%s', (fileName, expected) => {
 
     test('consists of duplicates on a second import', () => {
         const { newRows, duplicates } = previewCsv(bytes, { ...choices, log: importCsv(bytes, choices) }).rows;
-        expect([newRows.length, duplicates.size]).toEqual([0, expected.entries.length]);
+        expect([newRows.length, duplicates.length]).toEqual([0, expected.entries.length]);
     });
 });
 

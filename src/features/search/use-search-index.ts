@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectLog } from '@entities/entry/log-slice';
+import { waitForPaint } from '@shared/lib/async';
 import { runIncrementalTask } from '@shared/lib/incremental-task';
 import { buildSearchIndex, type SearchIndex } from './search-entries';
 
@@ -10,7 +11,7 @@ export function useSearchIndex(): SearchIndex | null {
     const [index, setIndex] = useState<SearchIndex | null>(null);
     useEffect(() => {
         const controller = new AbortController();
-        void new Promise(resolve => requestIdleCallback(resolve))
+        void waitForPaint()
             .then(() => runIncrementalTask(buildSearchIndex(log), { signal: controller.signal }))
             .then(nextIndex => nextIndex && setIndex(nextIndex));
         return () => controller.abort();

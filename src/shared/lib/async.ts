@@ -27,7 +27,7 @@ export function createTaskQueue(): EnqueueTask {
     };
 }
 
-/** Lets a busy state reach the screen before synchronous work blocks the thread. */
+/** Lets pending updates reach the screen before synchronous work blocks the thread. */
 export function waitForPaint(): Promise<void> {
     return new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve, 0)));
 }

@@ -1,3 +1,5 @@
+import { waitForPaint } from './async';
+
 /** CPU-bound work that yields its progress in [0, 1] wherever it can be suspended. */
 export type IncrementalTask<Result> = Generator<number, Result, void>;
 
@@ -44,7 +46,7 @@ export async function runIncrementalTask<Result>(
         if (step.done) return step.value;
         if (performance.now() - sliceStart >= TIME_SLICE_MS) {
             onProgress?.(step.value);
-            await new Promise(resolve => setTimeout(resolve, 0));
+            await waitForPaint();
             sliceStart = performance.now();
         }
     }

@@ -114,7 +114,7 @@ test('any bytes give a preview whose counts add up, or an ImportError', () => {
             try {
                 const { table, rows, openQuestion } = previewCsv(bytes);
                 if (rows === null) return openQuestion !== null;
-                return rows.newRows.length + rows.duplicates.size + countSkippedRows(rows) === table.rows.length;
+                return rows.newRows.length + rows.duplicates.length + countSkippedRows(rows) === table.rows.length;
             } catch (error) {
                 return error instanceof ImportError;
             }

@@ -27,8 +27,8 @@ export function* buildEntries(
     });
 
     // A row without a note never erases a stored note.
-    const replacedEntries = [...(policy === 'replace' ? duplicates : [])]
-        .filter(([row, entry]) => row.note !== null && row.note !== entry.note)
-        .map(([row, entry]) => ({ ...entry, note: row.note, updatedAt: epochMs }));
+    const replacedEntries = (policy === 'replace' ? duplicates : [])
+        .filter(({ row, entry }) => row.note !== null && row.note !== entry.note)
+        .map(({ row, entry }) => ({ ...entry, note: row.note, updatedAt: epochMs }));
     return { addedEntries, replacedEntries };
 }

@@ -7,7 +7,7 @@ import { normalizeHeader } from '../mapping/header-words';
 import type { ImportMapping } from '../mapping/import-mapping';
 import type { DateOrder } from '../values/date-parser';
 import { analyzeDateColumn, type DateColumn } from './date-column';
-import { findDuplicates, type Duplicates } from './duplicates';
+import { separateDuplicates, type Duplicate } from './duplicates';
 import type { ImportRow, SkippedRow } from './import-row';
 import { analyzeRatingColumn, type RatingWord } from './rating-column';
 import { readRows } from './read-rows';
@@ -16,7 +16,7 @@ import { listUnusedColumns, rejoinSplitNotes } from './surplus-cells';
 /** Every data row of the file is in exactly one of the four row collections. */
 export interface PreviewRows {
     readonly newRows: readonly ImportRow[];
-    readonly duplicates: Duplicates;
+    readonly duplicates: readonly Duplicate[];
     readonly skippedRows: readonly SkippedRow[];
     /** Rows of a preset's other categories, such as symptoms. They count as skipped. */
     readonly otherCategoryLines: readonly number[];
@@ -109,8 +109,7 @@ export function* buildPreview(
         0.4,
         0.7
     );
-    const duplicates = yield* scaleProgress(findDuplicates(validRows, log), 0.7, 1);
-    const newRows = duplicates.size === 0 ? validRows : validRows.filter(row => !duplicates.has(row));
+    const { newRows, duplicates } = yield* scaleProgress(separateDuplicates(validRows, log), 0.7, 1);
     const rows = {
         newRows,
         duplicates,

@@ -40,10 +40,10 @@ test('replace does not erase a note', () => {
 
 test('seconds and offset of a stored entry are ignored', () => {
     const log = createLog([buildEntry('2025-02-03', 7, { recordedAt: '2025-02-03T08:00:41-08:00' })]);
-    expect(previewCsv(buildCsv(['']), { log }).rows.duplicates.size).toBe(1);
+    expect(previewCsv(buildCsv(['']), { log }).rows.duplicates.length).toBe(1);
 });
 
 test('another rating in the same minute is no duplicate', () => {
     const log = createLog([buildEntry('2025-02-03 08:00', 6)]);
-    expect(previewCsv(buildCsv(['']), { log }).rows.duplicates.size).toBe(0);
+    expect(previewCsv(buildCsv(['']), { log }).rows.duplicates.length).toBe(0);
 });

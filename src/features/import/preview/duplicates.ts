@@ -5,8 +5,10 @@ import { groupItems } from '@shared/lib/collections';
 import type { IncrementalTask } from '@shared/lib/incremental-task';
 import type { ImportRow } from './import-row';
 
-/** The stored entry that each duplicate row matches. */
-export type Duplicates = ReadonlyMap<ImportRow, Entry>;
+export interface Duplicate {
+    readonly row: ImportRow;
+    readonly entry: Entry;
+}
 
 interface Unmatched {
     readonly rows: readonly ImportRow[];
@@ -31,20 +33,16 @@ function isExactMatch(row: ImportRow, entry: Entry | undefined): boolean {
 }
 
 /** A reimported export lists the stored entries in their own order, which needs no keys. */
-function matchCommonPrefix({ rows, entries }: Unmatched, duplicates: Map<ImportRow, Entry>): Unmatched {
+function matchCommonPrefix({ rows, entries }: Unmatched, duplicates: Duplicate[]): Unmatched {
     let index = 0;
     while (index < rows.length && isExactMatch(rows[index], entries[index])) {
-        duplicates.set(rows[index], entries[index]);
+        duplicates.push({ row: rows[index], entry: entries[index] });
         index++;
     }
     return { rows: rows.slice(index), entries: entries.slice(index) };
 }
 
-function matchByKey(
-    { rows, entries }: Unmatched,
-    getKey: typeof getExactKey,
-    duplicates: Map<ImportRow, Entry>
-): Unmatched {
+function matchByKey({ rows, entries }: Unmatched, getKey: typeof getExactKey, duplicates: Duplicate[]): Unmatched {
     if (rows.length === 0 || entries.length === 0) return { rows, entries };
     // Reversed, so that pop() returns the oldest entry of a key.
     const entriesByKey = groupItems([...entries].reverse(), entry =>
@@ -53,22 +51,25 @@ function matchByKey(
     const unmatchedRows: ImportRow[] = [];
     rows.forEach(row => {
         const entry = entriesByKey.get(getKey(row.date, row.time, row.rating, row.note))?.pop();
-        if (entry) duplicates.set(row, entry);
+        if (entry) duplicates.push({ row, entry });
         else unmatchedRows.push(row);
     });
     return { rows: unmatchedRows, entries: [...entriesByKey.values()].flat().reverse() };
 }
 
 /** Matches rows one to one against stored entries of the same date, time and rating, equal notes first. */
-export function* findDuplicates(rows: readonly ImportRow[], log: Log): IncrementalTask<Duplicates> {
-    const duplicates = new Map<ImportRow, Entry>();
-    let processedCount = 0;
+export function* separateDuplicates(
+    rows: readonly ImportRow[],
+    log: Log
+): IncrementalTask<{ newRows: ImportRow[]; duplicates: Duplicate[] }> {
+    const newRows: ImportRow[] = [];
+    const duplicates: Duplicate[] = [];
     for (const [month, monthRows] of groupItems(rows, row => getIsoMonth(row.date))) {
         let unmatched = matchCommonPrefix({ rows: monthRows, entries: getMonthEntries(log, month) }, duplicates);
         unmatched = matchByKey(unmatched, getExactKey, duplicates);
-        matchByKey(unmatched, getSlotKey, duplicates);
-        processedCount += monthRows.length;
-        yield processedCount / rows.length;
+        unmatched = matchByKey(unmatched, getSlotKey, duplicates);
+        unmatched.rows.forEach(row => newRows.push(row));
+        yield (newRows.length + duplicates.length) / rows.length;
     }
-    return duplicates;
+    return { newRows, duplicates };
 }

@@ -33,7 +33,7 @@ export function CountsCard({ fileName, rows }: { fileName: string; rows: Preview
                     <Figure
                         testID="import-duplicates"
                         label={t('import.duplicates')}
-                        value={formatInteger(rows.duplicates.size)}
+                        value={formatInteger(rows.duplicates.length)}
                     />
                     <Figure
                         testID="import-skipped"

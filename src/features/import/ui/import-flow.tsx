@@ -25,7 +25,7 @@ function ImportFooter({
 }): ReactNode {
     const { t } = useTranslation();
     const { openQuestion, rows } = loaded.preview;
-    const hasValidRows = rows !== null && rows.newRows.length + rows.duplicates.size > 0;
+    const hasValidRows = rows !== null && rows.newRows.length + rows.duplicates.length > 0;
     return (
         <>
             {openQuestion !== null && (
@@ -76,7 +76,7 @@ export function ImportFlow({ file, onPickAnother, onClose }: ImportFlowProps): R
                 <LongNotesSection loaded={loaded} />
                 <RatingWordsSection loaded={loaded} />
                 <ColumnsSection loaded={loaded} />
-                {rows && rows.duplicates.size > 0 && (
+                {rows && rows.duplicates.length > 0 && (
                     <ChoiceSection
                         label={t('import.duplicates')}
                         hint={t(`import.policyHints.${policy}`)}
