@@ -10,7 +10,6 @@ const ESM_PACKAGES = [
     '@expo',
     'expo',
     '@gorhom',
-    '@shopify/flash-list',
     '@reduxjs/toolkit',
     'immer',
     'lucide-react-native',

@@ -1,17 +1,16 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
+import { FlatList, type FlatListProps } from 'react-native';
 
-const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 16 };
-// The default anchors the scroll position to an item, which moves the header whenever its height changes.
-const NO_SCROLL_ANCHOR = { disabled: true };
-
-/** The virtualized counterpart of ScreenScrollView. */
-export function ScreenList<Item>(listProps: FlashListProps<Item>): ReactNode {
+/** The virtualized counterpart of ScreenScrollView. Not FlashList, which renders every row while it has no size. */
+export function ScreenList<Item>(listProps: FlatListProps<Item>): ReactNode {
     return (
-        <FlashList
+        <FlatList
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={CONTENT_STYLE}
-            maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+            contentContainerClassName="px-4 pb-4"
+            initialNumToRender={8}
+            windowSize={5}
+            // On Android, clipping detaches a focused text field in the header.
+            removeClippedSubviews={false}
             {...listProps}
         />
     );

@@ -1,6 +1,5 @@
-import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ListRenderItemInfo } from 'react-native';
 import { useSelector } from 'react-redux';
 import type { Entry } from '@entities/entry/entry';
 import { selectLog } from '@entities/entry/log-slice';

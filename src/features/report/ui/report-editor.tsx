@@ -1,8 +1,7 @@
-import type { ListRenderItemInfo } from '@shopify/flash-list';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ListRenderItemInfo } from 'react-native';
 import { MessageCard } from '@shared/ui/message-card';
 import { ScreenList } from '@shared/ui/screen-list';
 import { SectionHeader } from '@shared/ui/section-header';
