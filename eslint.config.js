@@ -21,6 +21,7 @@ module.exports = defineConfig([
     {
         settings: { 'import/resolver': { typescript: { project: join(__dirname, 'tsconfig.json') } } },
         rules: {
+            curly: ['error', 'multi-line'],
             'import/no-restricted-paths': [
                 'error',
                 { basePath: __dirname, zones: [...layerZones, ...featureZones, { target: 'index.ts', from: 'dev' }] },

@@ -135,9 +135,9 @@ async function runSequence(steps) {
         unconfirmedModels: [],
     };
     for (const step of [...steps, { type: 'restart' }]) {
-        if (step.type === 'setClock')
+        if (step.type === 'setClock') {
             simulation.clock = { epochMs: CLOCK.epochMs + step.shiftMs, timeZone: step.timeZone };
-        else if (step.type === 'restart') await restartApp(simulation, step.readFaultOffset);
+        } else if (step.type === 'restart') await restartApp(simulation, step.readFaultOffset);
         else await applyChange(simulation, step);
 
         const entries = getVisibleEntries(simulation.database);

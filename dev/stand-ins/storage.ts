@@ -7,8 +7,9 @@ function runOperation<Value>(
     failureMode: 'fail-reads' | 'fail-writes',
     operation: () => Promise<Value>
 ): Promise<Value> {
-    if (getDevState().storage === failureMode)
+    if (getDevState().storage === failureMode) {
         return Promise.reject(new Error(`Simulated failure: storage=${failureMode}`));
+    }
     return operation();
 }
 

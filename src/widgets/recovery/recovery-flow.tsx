@@ -45,8 +45,9 @@ export function RecoveryFlow({ recovery, reopenDatabase }: RecoveryFlowProps): R
         () => showToast(t('errors.writeFailed'), 'error')
     );
 
-    if (step === 'erase')
+    if (step === 'erase') {
         return <EraseFlow heading={t('recovery.eraseHeading')} onCancel={showOverview} onErased={retryLoad} />;
+    }
 
     return (
         <Screen title={t('recovery.title')}>

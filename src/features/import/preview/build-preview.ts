@@ -120,8 +120,9 @@ export function* buildPreview(
         dateRange: findDateRange(validRows),
     };
 
-    if (words.some(word => !mapping.wordRatings.has(word.key)))
+    if (words.some(word => !mapping.wordRatings.has(word.key))) {
         return { ...choices, rows, openQuestion: 'ratingWords' };
+    }
     const needsNotePolicy = longNoteLines.length > 0 && mapping.longNotePolicy === null;
     return { ...choices, rows, openQuestion: needsNotePolicy ? 'longNotes' : null };
 }

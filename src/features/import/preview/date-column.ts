@@ -31,8 +31,9 @@ function detectDateOrder(dates: readonly OrderDependentDate[]): DateOrder | null
         order => (hasDashes || order !== 'yearFirst') && dates.every(({ readings }) => order in readings)
     );
     // DD.MM.YYYY is a specified format, so a dotted file is never taken as month first without asking.
-    if (dates.every(({ text }) => /\d\.\s*\d+\./.test(text)))
+    if (dates.every(({ text }) => /\d\.\s*\d+\./.test(text))) {
         return validOrders.includes('dayFirst') ? 'dayFirst' : null;
+    }
     return dates.some(date => isAmbiguous(date, validOrders)) ? null : (validOrders[0] ?? null);
 }
 

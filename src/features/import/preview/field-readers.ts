@@ -52,8 +52,9 @@ export function createRatingReader(
         if (value === '') return { reason: 'missingRating', value };
 
         const number = parseRatingNumber(value);
-        if (number === null && hasWordTable)
+        if (number === null && hasWordTable) {
             return wordRatings.get(foldText(value)) ?? { reason: 'unratedWord', value };
+        }
         if ((number?.denominator ?? ratingScale) !== ratingScale) return { reason: 'otherScale', value };
         // The range check precedes rounding, so 0.5 and 10.4 are invalid.
         if (number === null || number.value < MIN_RATING || number.value > ratingScale) {

@@ -8,8 +8,9 @@ type HtmlValue = SafeHtml | string | number | false | readonly HtmlValue[];
 const SPECIAL_CHARACTERS = /[&<>"']/g;
 
 function serializeValue(value: HtmlValue): string {
-    if (typeof value === 'string')
+    if (typeof value === 'string') {
         return value.replace(SPECIAL_CHARACTERS, character => `&#${character.charCodeAt(0)};`);
+    }
     if (typeof value === 'number') return String(value);
     if (value === false) return '';
     return 'markup' in value ? value.markup : value.map(serializeValue).join('');

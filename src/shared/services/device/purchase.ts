@@ -18,8 +18,9 @@ function evaluatePurchases(purchases: readonly StorePurchase[]): PurchaseResult 
     const ownedPurchase = purchases.find(purchase => purchase.state === 'purchased');
     if (ownedPurchase) {
         // Play refunds an unacknowledged purchase after three days. The next getState retries a failure.
-        if (!ownedPurchase.isAcknowledged)
+        if (!ownedPurchase.isAcknowledged) {
             storeBilling.acknowledgePurchase(ownedPurchase.transactionId).catch(ignoreError);
+        }
         return { status: 'verified', fullAccess: true, transactionId: ownedPurchase.transactionId };
     }
     if (purchases.length === 0) return { status: 'verified', fullAccess: false, transactionId: null };

@@ -19,8 +19,9 @@ const CHANNEL_ID = 'daily-reminder';
 const enqueueTask = createTaskQueue();
 
 async function createChannel(name: string): Promise<void> {
-    if (Platform.OS === 'android')
+    if (Platform.OS === 'android') {
         await setNotificationChannelAsync(CHANNEL_ID, { name, importance: AndroidImportance.DEFAULT });
+    }
 }
 
 async function removeNotifications(): Promise<void> {
