@@ -3,6 +3,7 @@ import { buildEntry } from '@test/factories';
 import { MemoryStorage } from '@test/memory-storage';
 import { addDays } from '@shared/dates/calendar';
 import { listIntegers } from '@shared/lib/collections';
+import { cachePurchaseState } from '../access/access-slice';
 import { addEntry, deleteEntry, importEntries, updateEntry } from '../entry/log-slice';
 import { updateSettings } from '../settings/settings-slice';
 import { openDatabase } from './open-database';
@@ -71,6 +72,13 @@ test('opening a fresh install writes nothing', async () => {
     const storage = new MemoryStorage();
     await openDatabase(storage);
     expect(storage.values.size).toBe(0);
+});
+
+test('a commit that changes nothing keeps the visible state object', async () => {
+    const { store, commitAction } = await openDatabase(await createStorageWith(storedEntries));
+    const stateBefore = store.getState();
+    await commitAction(cachePurchaseState({ fullAccess: false, transactionId: null, verifiedAt: 1 }));
+    expect(store.getState()).toBe(stateBefore);
 });
 
 test('an entry is not visible before its write completes', async () => {

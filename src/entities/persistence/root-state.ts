@@ -1,4 +1,5 @@
 import { combineReducers, createAction, type Action } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { accessSlice, DEFAULT_PURCHASE_STATE, type PurchaseState } from '../access/access-slice';
 import { EMPTY_LOG, type Log } from '../entry/log';
 import { reduceLog } from '../entry/log-slice';
@@ -20,5 +21,6 @@ export function reduceRootState(state: RootState | undefined, action: Action): R
     if (!replaceState.match(action)) return reduceSlices(state, action);
     // Copies only the slices, which drops the `_persist` field of redux-persist.
     const { log, settings, access } = action.payload;
-    return { log, settings, access };
+    const nextState = { log, settings, access };
+    return state && shallowEqual(state, nextState) ? state : nextState;
 }
