@@ -1,4 +1,4 @@
-import { getIsoMonth, isInRange, type DateRange, type IsoDate, type IsoMonth } from '@shared/dates/calendar';
+import { getIsoMonth, isInRange, type DateRange, type IsoMonth } from '@shared/dates/calendar';
 import { groupItems, sumValues } from '@shared/lib/collections';
 import { memoizeByReference } from '@shared/lib/memoize';
 import type { Entry, EntryReference } from './entry';
@@ -21,10 +21,6 @@ export function listLoggedMonthsInRange(log: Log, { start, end }: DateRange): Is
 
 export function getMonthEntries(log: Log, month: IsoMonth): readonly Entry[] {
     return month in log ? getBucketEntries(log[month]) : NO_ENTRIES;
-}
-
-export function getDayEntries(log: Log, date: IsoDate): Entry[] {
-    return getMonthEntries(log, getIsoMonth(date)).filter(entry => entry.localDate === date);
 }
 
 export function getEntriesInRange(log: Log, range: DateRange): Entry[] {

@@ -22,6 +22,12 @@ export interface LevelShare {
     readonly color: string;
 }
 
+export interface FigureText {
+    readonly label: string;
+    readonly value: string;
+    readonly detail: string;
+}
+
 export function formatPreset(preset: PeriodPreset, { t }: Localization): string {
     return t(`period.presets.${preset}`, { days: PRESET_DAY_COUNTS[preset] });
 }
@@ -90,11 +96,31 @@ export function formatDateTick(
     return formatDate(date, calendarDayCount > MAX_DAY_MONTH_TICK_DAY_COUNT ? 'monthShortYear' : 'dayMonth');
 }
 
-/** Includes the year if day and month alone are ambiguous within the period. */
-export function formatDateInPeriod(
-    date: IsoDate,
-    { calendarDayCount }: PeriodStatistics,
-    { formatDate }: Localization
-): string {
-    return formatDate(date, calendarDayCount > DAYS_PER_YEAR ? 'medium' : 'dayMonth');
+export function describeFigures(
+    statistics: PeriodStatistics,
+    { t, formatDate, formatInteger, formatPercent }: Localization
+): Record<'minimum' | 'maximum' | 'daysLogged' | 'coverage', FigureText> {
+    const { days, calendarDayCount, coveragePercent, entryCount } = statistics;
+    // Beyond a year, day and month alone are ambiguous.
+    const dateStyle = calendarDayCount > DAYS_PER_YEAR ? 'medium' : 'dayMonth';
+
+    function describeExtreme(extreme: 'minimum' | 'maximum'): FigureText {
+        const { rating, date } = statistics[extreme];
+        return { label: t(`figures.${extreme}`), value: formatInteger(rating), detail: formatDate(date, dateStyle) };
+    }
+
+    return {
+        minimum: describeExtreme('minimum'),
+        maximum: describeExtreme('maximum'),
+        daysLogged: {
+            label: t('figures.daysLogged'),
+            value: formatInteger(days.length),
+            detail: t('figures.outOf', { total: calendarDayCount }),
+        },
+        coverage: {
+            label: t('figures.coverage'),
+            value: formatPercent(coveragePercent),
+            detail: t('counts.entries', { count: entryCount }),
+        },
+    };
 }

@@ -50,19 +50,20 @@ export interface Formatters {
 export const MISSING_VALUE = '–';
 const REFERENCE_MONDAY: IsoDate = '2024-01-01';
 
+/** Formats as UTC, so the device's time zone cannot shift a date or a wall time. */
+export function createDateFormatter(locale: string, options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+    // Hermes on iOS ignores the `calendar` option but honors the locale extension.
+    return new Intl.DateTimeFormat(`${locale}-u-ca-gregory`, { ...options, timeZone: 'UTC' });
+}
+
 /** Intl formatters are expensive to construct, so each is created on first use and kept. */
 export function createFormatters({ formatLocale, uses24HourClock }: ResolvedLocale): Formatters {
-    // Dates and wall times are formatted as UTC, so the device's time zone cannot shift them.
-    function createDateFormatter(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
-        // Hermes on iOS ignores the `calendar` option but honors the locale extension.
-        return new Intl.DateTimeFormat(`${formatLocale}-u-ca-gregory`, { ...options, timeZone: 'UTC' });
-    }
-
-    const getDateFormatter = memoize((style: DateStyle) => createDateFormatter(DATE_STYLES[style]));
-    const is24Hour = uses24HourClock ?? !createDateFormatter({ hour: 'numeric' }).resolvedOptions().hour12;
+    const getDateFormatter = memoize((style: DateStyle) => createDateFormatter(formatLocale, DATE_STYLES[style]));
+    const is24Hour =
+        uses24HourClock ?? !createDateFormatter(formatLocale, { hour: 'numeric' }).resolvedOptions().hour12;
     const hourOptions = is24Hour ? HOUR_OPTIONS.h23 : HOUR_OPTIONS.h12;
     const getTimeFormatter = memoize((precision: 'hour' | 'minute') =>
-        createDateFormatter(precision === 'hour' ? hourOptions : { ...hourOptions, minute: '2-digit' })
+        createDateFormatter(formatLocale, precision === 'hour' ? hourOptions : { ...hourOptions, minute: '2-digit' })
     );
     const getDecimalFormatter = memoize(
         (decimalCount: number) =>

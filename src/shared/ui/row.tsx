@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { twMerge } from 'tailwind-merge';
+import { Caption } from './caption';
 import { Card } from './card';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -61,11 +62,7 @@ function RowContent({
                         </Text>
                     )}
                 </View>
-                {description !== undefined && (
-                    <Text variant="muted" size="sm">
-                        {description}
-                    </Text>
-                )}
+                {description !== undefined && <Caption>{description}</Caption>}
             </View>
         </>
     );

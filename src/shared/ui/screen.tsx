@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Caption } from './caption';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
@@ -53,9 +54,9 @@ export function Screen({
                             {title}
                         </Text>
                         {subtitle !== undefined && (
-                            <Text variant="muted" size="sm" align="center" isCompact>
+                            <Caption align="center" isCompact>
                                 {subtitle}
-                            </Text>
+                            </Caption>
                         )}
                     </View>
                     <View className="w-11">{endAction}</View>

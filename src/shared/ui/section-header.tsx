@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Caption } from './caption';
 import { Heading } from './heading';
-import { Text } from './text';
 
 export function SectionHeader({ title, detail }: { title: string; detail?: string }): ReactNode {
     return (
@@ -10,9 +10,9 @@ export function SectionHeader({ title, detail }: { title: string; detail?: strin
                 {title}
             </Heading>
             {detail !== undefined && (
-                <Text variant="muted" size="sm" weight="semibold" className="shrink">
+                <Caption weight="semibold" className="shrink">
                     {detail}
-                </Text>
+                </Caption>
             )}
         </View>
     );

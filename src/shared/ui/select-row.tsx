@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Caption } from './caption';
 import type { Option } from './choice-group';
 import { Icon } from './icon';
 import { ROW_CLASS, RowGroup } from './row';
@@ -40,11 +41,7 @@ function OptionList<Value>({ label, options, selectedValue, onSelect }: OptionLi
                 >
                     <View className="flex-1">
                         <Text weight={option.value === selectedValue ? 'bold' : 'regular'}>{option.label}</Text>
-                        {Boolean(option.description) && (
-                            <Text variant="muted" size="sm">
-                                {option.description}
-                            </Text>
-                        )}
+                        {Boolean(option.description) && <Caption>{option.description}</Caption>}
                     </View>
                     {option.value === selectedValue && <Icon icon={Check} />}
                 </Touchable>

@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import type { Entry } from '@entities/entry/entry';
-import { getDayEntries, getMonthEntries } from '@entities/entry/log';
+import { getEntriesInRange } from '@entities/entry/log';
 import { selectLog } from '@entities/entry/log-slice';
 import { getDaySummaries, indexDaysByDate } from '@entities/statistics/day-summary';
 import { getMonthRange, type IsoDate, type IsoMonth } from '@shared/dates/calendar';
@@ -33,10 +33,10 @@ export function MonthView({ selection, maxMonth, onSelect, onOpenEntry, onAddEnt
     const log = useSelector(selectLog);
     const { month, date: selectedDate } = selection;
     const daysByDate = indexDaysByDate(getDaySummaries(log, getMonthRange(month)));
-    const entries = useMemo(
-        () => [...(selectedDate === null ? getMonthEntries(log, month) : getDayEntries(log, selectedDate))].reverse(),
-        [log, month, selectedDate]
-    );
+    const entries = useMemo(() => {
+        const range = selectedDate === null ? getMonthRange(month) : { start: selectedDate, end: selectedDate };
+        return getEntriesInRange(log, range).reverse();
+    }, [log, month, selectedDate]);
 
     const header = (
         <View className="gap-3">

@@ -1,42 +1,22 @@
 import type { ReactNode } from 'react';
-import { formatDateInPeriod } from '@entities/statistics/labels';
+import { describeFigures } from '@entities/statistics/labels';
 import type { PeriodStatistics } from '@entities/statistics/period-statistics';
 import { useLocalization } from '@shared/i18n/localization-provider';
 import { Card } from '@shared/ui/card';
 import { Figure, FigureRow } from '@shared/ui/figure';
 
-const EXTREMES = ['minimum', 'maximum'] as const;
-
 export function FiguresCard({ statistics }: { statistics: PeriodStatistics }): ReactNode {
-    const localization = useLocalization();
-    const { t, formatInteger, formatPercent } = localization;
+    const figures = describeFigures(statistics, useLocalization());
     return (
         <Card className="px-3">
             <FigureRow>
                 <FigureRow>
-                    {EXTREMES.map(extreme => (
-                        <Figure
-                            key={extreme}
-                            testID={`stat-${extreme}`}
-                            label={t(`figures.${extreme}`)}
-                            value={formatInteger(statistics[extreme].rating)}
-                            detail={formatDateInPeriod(statistics[extreme].date, statistics, localization)}
-                        />
-                    ))}
+                    <Figure testID="stat-minimum" {...figures.minimum} />
+                    <Figure testID="stat-maximum" {...figures.maximum} />
                 </FigureRow>
                 <FigureRow>
-                    <Figure
-                        testID="stat-days-logged"
-                        label={t('figures.daysLogged')}
-                        value={formatInteger(statistics.days.length)}
-                        detail={t('figures.outOf', { total: statistics.calendarDayCount })}
-                    />
-                    <Figure
-                        testID="stat-coverage"
-                        label={t('figures.coverage')}
-                        value={formatPercent(statistics.coveragePercent)}
-                        detail={t('counts.entries', { count: statistics.entryCount })}
-                    />
+                    <Figure testID="stat-days-logged" {...figures.daysLogged} />
+                    <Figure testID="stat-coverage" {...figures.coverage} />
                 </FigureRow>
             </FigureRow>
         </Card>

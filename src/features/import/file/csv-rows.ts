@@ -14,7 +14,7 @@ function countLineBreaks(text: string): number {
     return text.match(/\n/g)?.length ?? 0;
 }
 
-function hasContent(cell: string): boolean {
+export function hasContent(cell: string): boolean {
     return cell.trim() !== '';
 }
 

@@ -2,7 +2,7 @@ import { MAX_CSV_BYTES, MAX_CSV_ROWS } from '@entities/entry/csv-format';
 import type { IncrementalTask } from '@shared/lib/incremental-task';
 import { isKnownHeader } from '../mapping/header-words';
 import { containsDate } from '../values/date-parser';
-import { parseRows, type CsvRow } from './csv-rows';
+import { hasContent, parseRows, type CsvRow } from './csv-rows';
 import { decodeText } from './decode-text';
 import { detectDelimiter } from './delimiter';
 import { ImportError } from './import-error';
@@ -20,7 +20,7 @@ const MAX_PREAMBLE_ROW_COUNT = 30;
 const MAX_COLUMN_COUNT = 200;
 
 function countFilledCells({ cells }: CsvRow): number {
-    return cells.filter(cell => cell.trim() !== '').length;
+    return cells.filter(hasContent).length;
 }
 
 function isNumeric(cell: string): boolean {

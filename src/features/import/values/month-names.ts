@@ -1,3 +1,4 @@
+import { createDateFormatter } from '@shared/i18n/formatters';
 import { LANGUAGE_TAGS, type LanguageTag } from '@shared/i18n/languages';
 import { listIntegers } from '@shared/lib/collections';
 import { memoize } from '@shared/lib/memoize';
@@ -12,9 +13,7 @@ const NAME_STYLES: Intl.DateTimeFormatOptions[] = [
 ];
 
 const listMonthWords = memoize((language: LanguageTag) => {
-    const formatters = NAME_STYLES.map(
-        style => new Intl.DateTimeFormat(language, { ...style, calendar: 'gregory', timeZone: 'UTC' })
-    );
+    const formatters = NAME_STYLES.map(style => createDateFormatter(language, style));
     return listIntegers(12).map(monthIndex =>
         formatters.flatMap(formatter => foldText(formatter.format(Date.UTC(2024, monthIndex, 1))).split(' '))
     );

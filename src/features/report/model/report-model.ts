@@ -1,6 +1,12 @@
 import { MAX_RATING, MIN_RATING } from '@entities/entry/entry';
 import type { Log } from '@entities/entry/log';
-import { describeTrend, formatDateInPeriod, listLevelShares, type LevelShare } from '@entities/statistics/labels';
+import {
+    describeFigures,
+    describeTrend,
+    listLevelShares,
+    type FigureText,
+    type LevelShare,
+} from '@entities/statistics/labels';
 import { computeStatistics, type PeriodStatistics } from '@entities/statistics/period-statistics';
 import { STABLE_SLOPE_LIMIT } from '@entities/statistics/trend';
 import type { DateRange, IsoDate } from '@shared/dates/calendar';
@@ -16,12 +22,6 @@ export interface ReportOptions {
     readonly includeComparison: boolean;
 }
 
-interface ReportFigure {
-    readonly label: string;
-    readonly value: string;
-    readonly detail: string;
-}
-
 /** All log data of a report, formatted. The preview and the PDF read nothing else from the log. */
 export interface ReportModel {
     readonly statistics: PeriodStatistics;
@@ -29,7 +29,7 @@ export interface ReportModel {
     readonly creationLabel: string;
     /** Sentences with `<b>` tags. */
     readonly summary: string;
-    readonly figures: readonly ReportFigure[];
+    readonly figures: readonly FigureText[];
     readonly levelShares: readonly LevelShare[];
     readonly patternTables: readonly ReportTable[];
     /** Sentences with `<b>` tags. */
@@ -61,30 +61,20 @@ function buildSummary(
     ].join(' ');
 }
 
-function buildFigures(statistics: PeriodStatistics, localization: Localization): ReportFigure[] {
-    const { t, formatAverage, formatInteger, formatPercent, formatSigned } = localization;
-    const { days, calendarDayCount, previousAverage, trend } = statistics;
+function buildFigures(statistics: PeriodStatistics, localization: Localization): FigureText[] {
+    const { t, formatAverage, formatSigned } = localization;
+    const { previousAverage, trend } = statistics;
+    const { minimum, maximum, daysLogged, coverage } = describeFigures(statistics, localization);
     return [
         {
             label: t('figures.average'),
             value: formatAverage(statistics.average),
             detail: previousAverage === null ? '' : t('figures.before', { average: formatAverage(previousAverage) }),
         },
-        ...(['minimum', 'maximum'] as const).map(extreme => ({
-            label: t(`figures.${extreme}`),
-            value: formatInteger(statistics[extreme].rating),
-            detail: formatDateInPeriod(statistics[extreme].date, statistics, localization),
-        })),
-        {
-            label: t('figures.daysLogged'),
-            value: formatInteger(days.length),
-            detail: t('figures.outOf', { total: calendarDayCount }),
-        },
-        {
-            label: t('figures.coverage'),
-            value: formatPercent(statistics.coveragePercent),
-            detail: t('counts.entries', { count: statistics.entryCount }),
-        },
+        minimum,
+        maximum,
+        daysLogged,
+        coverage,
         {
             label: t('figures.trend'),
             value: trend ? formatSigned(trend.slopePerWeek, 2) : MISSING_VALUE,
