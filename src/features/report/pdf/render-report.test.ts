@@ -1,5 +1,6 @@
 import { buildEntry, buildLocalization, TODAY } from '@test/factories';
 import { createLog } from '@entities/entry/log';
+import { getRatingColors } from '@shared/theme/colors';
 import { buildReportModel } from '../model/report-model';
 import { renderReport } from './render-report';
 import { wrapText } from './text-metrics';
@@ -29,6 +30,14 @@ test('with the comparison on the summary names the earlier average', () => {
     expect(renderEntries([...earlierEntries, ...entriesInPeriod], { includeComparison: true })).toContain(
         'against 1.5'
     );
+});
+
+test.each([
+    ['Low', 2],
+    ['Middle', 5],
+    ['High', 8],
+])('the level "%s" has a color key, with or without days', (label, rating) => {
+    expect(renderEntries(entriesInPeriod)).toContain(`background:${getRatingColors(rating).fill}"></i>${label}`);
 });
 
 test('markup in the title and in notes is escaped', () => {

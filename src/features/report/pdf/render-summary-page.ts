@@ -14,7 +14,10 @@ function renderLevels(shares: readonly LevelShare[]): SafeHtml {
     const segments = shares
         .filter(share => share.dayCount > 0)
         .map(share => renderHtml`<i style="flex:${share.dayCount};background:${share.color}"></i>`);
-    const labels = shares.map(share => renderHtml`<p>${share.label} <b>${share.valueLabel}</b></p>`);
+    const labels = shares.map(
+        ({ color, label, valueLabel }) =>
+            renderHtml`<p><i class="swatch" style="background:${color}"></i>${label} <b>${valueLabel}</b></p>`
+    );
     return renderHtml`<div class="levels">${segments}</div><div class="spread">${labels}</div>`;
 }
 

@@ -61,7 +61,8 @@ h2 { height: ${TABLE_TITLE_HEIGHT}px; padding-top: 14px; font-size: 13px; line-h
 .chart svg { display: block; margin-inline-start: auto; }
 .chart span { position: absolute; white-space: nowrap; }
 .levels { display: flex; gap: 2px; height: 12px; margin-bottom: 4px; }
-.levels i { min-width: 3px; border: 1px solid ${muted}; border-radius: 3px; }
+.levels i, .swatch { min-width: 3px; border: 1px solid ${muted}; border-radius: 3px; }
+.swatch { display: inline-block; width: 8px; height: 8px; margin-inline-end: 4px; }
 .patterns { display: flex; gap: 24px; }
 .patterns section { flex: 1; min-width: 0; }
 .footnote { margin-top: 4px; }
