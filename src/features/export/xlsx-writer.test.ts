@@ -6,7 +6,7 @@ import { writeWorkbook } from './xlsx-writer';
 
 // The browser tests read whole workbooks with another library. These tests check the XML that it does not expose.
 function readPart(path, note) {
-    const log = createLog([buildEntry('2026-01-02', 7, { note })]);
+    const log = createLog([buildEntry('2026-01-02 17:00', 7, { note })]);
     return strFromU8(unzipSync(writeWorkbook(getDaySummaries(log, getLogRange(log))))[path]);
 }
 
@@ -27,4 +27,13 @@ test.each([
     ['sheet2', 'A1:C2'],
 ])('%s has a filter over %s', (sheetName, expectedRange) => {
     expect(readPart(`xl/worksheets/${sheetName}.xml`, null)).toContain(`<autoFilter ref="${expectedRange}"/>`);
+});
+
+test.each(['sheet1', 'sheet2'])('every number cell of %s has a style', sheetName => {
+    const styledCells = readPart(`xl/worksheets/${sheetName}.xml`, null).match(/[A-C]2(?=" s="\d+")/g);
+    expect(styledCells).toEqual(['A2', 'B2', 'C2']);
+});
+
+test('a time has full precision, so a lookup finds it equal to the typed time', () => {
+    expect(readPart('xl/worksheets/sheet1.xml', null)).toContain(`<v>${17 / 24}</v>`);
 });
