@@ -1,4 +1,5 @@
 import { memoize } from '@shared/lib/memoize';
+import { compareStrings } from '@shared/lib/text';
 import type { Entry } from './entry';
 import { decodeEntries, encodeEntry } from './entry-codec';
 
@@ -21,8 +22,7 @@ export const getBucketEntries = memoize<MonthBucket, readonly Entry[]>(
 );
 
 function compareByWallClock(first: Entry, second: Entry): number {
-    if (first.recordedAt === second.recordedAt) return 0;
-    return first.recordedAt < second.recordedAt ? -1 : 1;
+    return compareStrings(first.recordedAt, second.recordedAt);
 }
 
 function joinIntoChunks(lines: readonly string[]): string[] {

@@ -6,12 +6,15 @@ export function groupItems<Item, Key>(items: readonly Item[], getKey: (item: Ite
     for (let index = 0; index < items.length; index++) {
         const key = getKey(items[index]);
         // Most inputs are sorted, so consecutive items usually share a group.
-        if (group === undefined || key !== groupKey) {
-            groupKey = key;
-            group = groups.get(key) ?? [];
-            if (group.length === 0) groups.set(key, group);
+        if (key !== groupKey) group = groups.get(key);
+        groupKey = key;
+        if (group) {
+            group.push(items[index]);
+        } else {
+            // A literal allocates one slot, whereas push() on an empty array reserves many.
+            group = [items[index]];
+            groups.set(key, group);
         }
-        group.push(items[index]);
     }
     return groups;
 }

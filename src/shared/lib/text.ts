@@ -16,6 +16,12 @@ export function foldText(text: string): string {
         .normalize('NFC');
 }
 
+/** By UTF-16 unit, which is chronological for ISO dates and times. */
+export function compareStrings(first: string, second: string): number {
+    if (first === second) return 0;
+    return first < second ? -1 : 1;
+}
+
 export function countCodePoints(text: string): number {
     return Array.from(text).length;
 }

@@ -1,5 +1,6 @@
 import type { Log } from '@entities/entry/log';
 import type { DateRange, IsoDate } from '@shared/dates/calendar';
+import { groupItems } from '@shared/lib/collections';
 import { scaleProgress, type IncrementalTask } from '@shared/lib/incremental-task';
 import type { CsvRow } from '../file/csv-rows';
 import { isDataRow, type CsvTable } from '../file/csv-table';
@@ -56,14 +57,9 @@ function separateMoodRows(
     return [rows.filter(isMoodRow), rows.filter(row => !isMoodRow(row))];
 }
 
-function findDateRange(rows: readonly ImportRow[]): DateRange | null {
-    if (rows.length === 0) return null;
-    const range = { start: rows[0].date, end: rows[0].date };
-    rows.forEach(({ date }) => {
-        if (date > range.end) range.end = date;
-        else if (date < range.start) range.start = date;
-    });
-    return range;
+function findDateRange(dates: Iterable<IsoDate>): DateRange | null {
+    const sortedDates = [...dates].sort();
+    return sortedDates.length === 0 ? null : { start: sortedDates[0], end: sortedDates[sortedDates.length - 1] };
 }
 
 function hasEmbeddedRow({ note }: ImportRow, delimiter: string): boolean {
@@ -109,7 +105,8 @@ export function* buildPreview(
         0.4,
         0.7
     );
-    const { newRows, duplicates } = yield* scaleProgress(separateDuplicates(validRows, log), 0.7, 1);
+    const rowsByDate = groupItems(validRows, row => row.date);
+    const { newRows, duplicates } = yield* scaleProgress(separateDuplicates(rowsByDate, log), 0.7, 1);
     const rows = {
         newRows,
         duplicates,
@@ -117,7 +114,7 @@ export function* buildPreview(
         otherCategoryLines: otherRows.map(row => row.line),
         longNoteLines,
         embeddedRowsLine: newRows.find(row => hasEmbeddedRow(row, table.delimiter))?.line ?? null,
-        dateRange: findDateRange(validRows),
+        dateRange: findDateRange(rowsByDate.keys()),
     };
 
     if (words.some(word => !mapping.wordRatings.has(word.key))) {

@@ -1,6 +1,11 @@
+import * as fc from 'fast-check';
 import { buildEntry, listAllEntries } from '@test/factories';
 import { importCsv, previewCsv } from '@test/import-helpers';
+import { completeTask } from '@test/tasks';
+import { getEntryTime } from '@entities/entry/entry';
 import { createLog } from '@entities/entry/log';
+import { groupItems } from '@shared/lib/collections';
+import { separateDuplicates } from './duplicates';
 
 function buildCsv(notes) {
     return `date,time,rating,note\n${notes.map(note => `2025-02-03,08:00,7,${note}`).join('\n')}`;
@@ -46,4 +51,51 @@ test('seconds and offset of a stored entry are ignored', () => {
 test('another rating in the same minute is no duplicate', () => {
     const log = createLog([buildEntry('2025-02-03 08:00', 6)]);
     expect(previewCsv(buildCsv(['']), { log }).rows.duplicates.length).toBe(0);
+});
+
+/** The matching rule without any index: each row takes the oldest free entry, equal notes first. */
+function matchByScanning(rows, entries) {
+    const entriesByRow = new Map();
+    for (const needsEqualNote of [true, false]) {
+        for (const row of rows.filter(candidate => !entriesByRow.get(candidate))) {
+            const isMatch = entry =>
+                ![...entriesByRow.values()].includes(entry) &&
+                entry.localDate === row.date &&
+                getEntryTime(entry) === row.time &&
+                entry.rating === row.rating &&
+                (!needsEqualNote || entry.note === row.note);
+            entriesByRow.set(row, entries.find(isMatch));
+        }
+    }
+    return rows.map(row => entriesByRow.get(row)?.id ?? 'new');
+}
+
+test('rows in any order match the same entries as a scan of the log', () => {
+    const values = fc.record({
+        date: fc.constantFrom('2025-01-31', '2025-02-01', '2025-02-10'),
+        time: fc.constantFrom('00:00', '00:01', '23:59'),
+        rating: fc.constantFrom(1, 10),
+        note: fc.constantFrom(null, 'a', '0 a'),
+    });
+    const valueLists = fc.array(values, { size: 'medium', maxLength: 40 });
+
+    fc.assert(
+        fc.property(valueLists, valueLists, (storedValues, fileValues) => {
+            const log = createLog(
+                storedValues.map(({ date, time, rating, note }, index) =>
+                    buildEntry(`${date} ${time}`, rating, { id: `entry-${index}`, note })
+                )
+            );
+            const rows = fileValues.map((row, line) => ({ ...row, line }));
+            const rowsByDate = groupItems(rows, row => row.date);
+
+            const { newRows, duplicates } = completeTask(separateDuplicates(rowsByDate, log));
+
+            const outcomes = [...newRows.map(row => ({ row, entry: { id: 'new' } })), ...duplicates]
+                .sort((first, second) => first.row.line - second.row.line)
+                .map(({ entry }) => entry.id);
+            expect(outcomes).toEqual(matchByScanning(rows, listAllEntries(log)));
+        }),
+        { seed: 1, numRuns: 500 }
+    );
 });

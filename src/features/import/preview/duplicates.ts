@@ -1,8 +1,10 @@
 import { getEntryTime, type Entry } from '@entities/entry/entry';
 import { getMonthEntries, type Log } from '@entities/entry/log';
-import { getIsoMonth } from '@shared/dates/calendar';
+import { getIsoMonth, type IsoDate, type IsoMonth, type WallTime } from '@shared/dates/calendar';
 import { groupItems } from '@shared/lib/collections';
-import type { IncrementalTask } from '@shared/lib/incremental-task';
+import { visitItems, type IncrementalTask } from '@shared/lib/incremental-task';
+import { memoize } from '@shared/lib/memoize';
+import { compareStrings } from '@shared/lib/text';
 import type { ImportRow } from './import-row';
 
 export interface Duplicate {
@@ -10,66 +12,83 @@ export interface Duplicate {
     readonly entry: Entry;
 }
 
+/** The rows and stored entries of one date that can still be matched. */
 interface Unmatched {
     readonly rows: readonly ImportRow[];
+    /** Oldest first. */
     readonly entries: readonly Entry[];
 }
 
-function getSlotKey(date: string, time: string, rating: number): string {
-    return `${date} ${time} ${rating}`;
+type Content = Pick<Entry, 'rating' | 'note'>;
+
+function getSlotKey(time: WallTime, { rating }: Content): string {
+    return `${time} ${rating}`;
 }
 
-function getExactKey(date: string, time: string, rating: number, note: string | null): string {
-    return `${getSlotKey(date, time, rating)} ${note ?? ''}`;
+function getExactKey(time: WallTime, content: Content): string {
+    return `${getSlotKey(time, content)} ${content.note ?? ''}`;
 }
 
-function isExactMatch(row: ImportRow, entry: Entry | undefined): boolean {
-    return (
-        row.rating === entry?.rating &&
-        row.note === entry.note &&
-        row.date === entry.localDate &&
-        row.time === getEntryTime(entry)
-    );
+function compareByTime(first: ImportRow, second: ImportRow): number {
+    return compareStrings(first.time, second.time);
 }
 
-/** A reimported export lists the stored entries in their own order, which needs no keys. */
-function matchCommonPrefix({ rows, entries }: Unmatched, duplicates: Duplicate[]): Unmatched {
-    let index = 0;
-    while (index < rows.length && isExactMatch(rows[index], entries[index])) {
-        duplicates.push({ row: rows[index], entry: entries[index] });
-        index++;
-    }
-    return { rows: rows.slice(index), entries: entries.slice(index) };
-}
-
-function matchByKey({ rows, entries }: Unmatched, getKey: typeof getExactKey, duplicates: Duplicate[]): Unmatched {
-    if (rows.length === 0 || entries.length === 0) return { rows, entries };
-    // Reversed, so that pop() returns the oldest entry of a key.
-    const entriesByKey = groupItems([...entries].reverse(), entry =>
-        getKey(entry.localDate, getEntryTime(entry), entry.rating, entry.note)
-    );
+/**
+ * A merge by time, which builds no keys: a row is matched if it equals the next entry.
+ * Returns only the entries of the minutes where a row differs.
+ */
+function matchInOrder({ rows, entries }: Unmatched, duplicates: Duplicate[]): Unmatched {
+    const entryTimes = entries.map(getEntryTime);
     const unmatchedRows: ImportRow[] = [];
-    rows.forEach(row => {
-        const entry = entriesByKey.get(getKey(row.date, row.time, row.rating, row.note))?.pop();
-        if (entry) duplicates.push({ row, entry });
-        else unmatchedRows.push(row);
+    const unmatchedEntries: Entry[] = [];
+    let entryIndex = 0;
+    [...rows].sort(compareByTime).forEach(row => {
+        while (entryIndex < entries.length && entryTimes[entryIndex] < row.time) entryIndex++;
+        const entry = entries[entryIndex];
+        if (entryTimes[entryIndex] === row.time && entry.rating === row.rating && entry.note === row.note) {
+            duplicates.push({ row, entry });
+            entryIndex++;
+        } else {
+            unmatchedRows.push(row);
+            while (entryTimes[entryIndex] === row.time) unmatchedEntries.push(entries[entryIndex++]);
+        }
     });
-    return { rows: unmatchedRows, entries: [...entriesByKey.values()].flat().reverse() };
+    return { rows: unmatchedRows, entries: unmatchedEntries };
+}
+
+function matchByKey({ rows, entries }: Unmatched, getKey: typeof getSlotKey, duplicates: Duplicate[]): Unmatched {
+    // Reversed, so that pop() returns the oldest entry of a key.
+    const entriesByKey = groupItems([...entries].reverse(), entry => getKey(getEntryTime(entry), entry));
+    const unmatchedRows: ImportRow[] = [];
+    const unmatchedEntries = new Set(entries);
+    rows.forEach(row => {
+        const entry = entriesByKey.get(getKey(row.time, row))?.pop();
+        if (entry) {
+            duplicates.push({ row, entry });
+            unmatchedEntries.delete(entry);
+        } else {
+            unmatchedRows.push(row);
+        }
+    });
+    return { rows: unmatchedRows, entries: [...unmatchedEntries] };
 }
 
 /** Matches rows one to one against stored entries of the same date, time and rating, equal notes first. */
 export function* separateDuplicates(
-    rows: readonly ImportRow[],
+    rowsByDate: ReadonlyMap<IsoDate, readonly ImportRow[]>,
     log: Log
 ): IncrementalTask<{ newRows: ImportRow[]; duplicates: Duplicate[] }> {
     const newRows: ImportRow[] = [];
     const duplicates: Duplicate[] = [];
-    for (const [month, monthRows] of groupItems(rows, row => getIsoMonth(row.date))) {
-        let unmatched = matchCommonPrefix({ rows: monthRows, entries: getMonthEntries(log, month) }, duplicates);
-        unmatched = matchByKey(unmatched, getExactKey, duplicates);
-        unmatched = matchByKey(unmatched, getSlotKey, duplicates);
+    const getEntriesByDate = memoize((month: IsoMonth) =>
+        groupItems(getMonthEntries(log, month), entry => entry.localDate)
+    );
+    yield* visitItems([...rowsByDate], ([date, rows]) => {
+        let unmatched: Unmatched = { rows, entries: getEntriesByDate(getIsoMonth(date)).get(date) ?? [] };
+        if (unmatched.entries.length > 0) unmatched = matchInOrder(unmatched, duplicates);
+        if (unmatched.entries.length > 0) unmatched = matchByKey(unmatched, getExactKey, duplicates);
+        if (unmatched.entries.length > 0) unmatched = matchByKey(unmatched, getSlotKey, duplicates);
         unmatched.rows.forEach(row => newRows.push(row));
-        yield (newRows.length + duplicates.length) / rows.length;
-    }
+    });
     return { newRows, duplicates };
 }
