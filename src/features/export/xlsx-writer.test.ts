@@ -29,9 +29,12 @@ test.each([
     expect(readPart(`xl/worksheets/${sheetName}.xml`, null)).toContain(`<autoFilter ref="${expectedRange}"/>`);
 });
 
-test.each(['sheet1', 'sheet2'])('every number cell of %s has a style', sheetName => {
-    const styledCells = readPart(`xl/worksheets/${sheetName}.xml`, null).match(/[A-C]2(?=" s="\d+")/g);
-    expect(styledCells).toEqual(['A2', 'B2', 'C2']);
+// Excel gives a formula the format of its range, so an integer format would display an average of 5.6 as 6.
+test.each([
+    ['rating', 'sheet1', 7],
+    ['count', 'sheet2', 1],
+])('a %s has no number format', (_name, sheetName, expectedValue) => {
+    expect(readPart(`xl/worksheets/${sheetName}.xml`, null)).toContain(`<c r="C2"><v>${expectedValue}</v></c>`);
 });
 
 test('a time has full precision, so a lookup finds it equal to the typed time', () => {

@@ -8,10 +8,8 @@ import { ENTRY_COLUMNS } from './csv-writer';
 const DATE_FORMAT = 'yyyy-mm-dd';
 const TIME_FORMAT = 'hh:mm';
 const AVERAGE_FORMAT = '0.0';
-// Displays like General, but the file is 6% smaller when every number cell has a style attribute.
-const INTEGER_FORMAT = '0';
-// SheetJS numbers custom formats from 60, but ids below 164 are reserved and some readers then see plain numbers.
-const FORMAT_TABLE = { 0: 'General', 1: INTEGER_FORMAT, 164: DATE_FORMAT, 165: TIME_FORMAT, 166: AVERAGE_FORMAT };
+// SheetJS would number these from 60, but ids below 164 are reserved and some readers then see plain numbers.
+const FORMAT_TABLE = { 0: 'General', 164: DATE_FORMAT, 165: TIME_FORMAT, 166: AVERAGE_FORMAT };
 
 // An underscore that would start an OOXML escape, and the characters that SheetJS writes as invalid XML.
 const UNSAFE_CHARACTERS = /_(?=x[0-9a-f]{4})|[\ufffe\uffff]/gi;
@@ -29,10 +27,6 @@ function createDateCell(day: DaySummary): CellObject {
     return { t: 'n', v: day.dayNumber + UNIX_EPOCH_SERIAL, z: DATE_FORMAT };
 }
 
-function createIntegerCell(value: number): CellObject {
-    return { t: 'n', v: value, z: INTEGER_FORMAT };
-}
-
 function listEntryRows(day: DaySummary): CellObject[][] {
     const dateCell = createDateCell(day);
     return day.entries.map(entry => {
@@ -41,14 +35,14 @@ function listEntryRows(day: DaySummary): CellObject[][] {
             v: getMinuteOfDay(getEntryTime(entry)) / MINUTES_PER_DAY,
             z: TIME_FORMAT,
         };
-        const row: CellObject[] = [dateCell, timeCell, createIntegerCell(entry.rating)];
+        const row: CellObject[] = [dateCell, timeCell, { t: 'n', v: entry.rating }];
         if (entry.note !== null) row.push(createTextCell(entry.note));
         return row;
     });
 }
 
 function createDailyRow(day: DaySummary): CellObject[] {
-    return [createDateCell(day), { t: 'n', v: day.average, z: AVERAGE_FORMAT }, createIntegerCell(day.entries.length)];
+    return [createDateCell(day), { t: 'n', v: day.average, z: AVERAGE_FORMAT }, { t: 'n', v: day.entries.length }];
 }
 
 /** A dense worksheet: an array of rows that also carries the sheet's properties. */
